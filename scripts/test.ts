@@ -1,0 +1,10 @@
+import { TEST_SUITE } from '../dev/emulatorSuites';
+import { runCommand } from './lib/childProcesses';
+import { runMain } from './lib/commandLine';
+import { runWithEmulators } from './lib/emulators';
+import { getChromiumPath } from './lib/prerequisites';
+
+runMain(async () => {
+  const environment = { CHROMIUM_PATH: getChromiumPath() };
+  return runWithEmulators(TEST_SUITE, () => runCommand('jest', process.argv.slice(2), environment));
+});

@@ -1,0 +1,17 @@
+const POLL_INTERVAL_MS = 40;
+
+/** Polls `getValue` and returns its first truthy result. */
+export async function waitUntil<Value>(
+  getValue: () => Value | Promise<Value>,
+  timeoutMs = 30_000,
+): Promise<NonNullable<Value>> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  throw new Error(`${getValue} stayed falsy for timeoutMs (${timeoutMs})`);
+}
