@@ -1,0 +1,11 @@
+// Spreadsheet programs evaluate a CSV value that starts with one of these characters. Leading
+// apostrophes are part of the pattern, so that escaping is reversible for every text.
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
