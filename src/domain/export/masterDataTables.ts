@@ -49,5 +49,5 @@ export function buildMasterDataTable<Type extends EntityType>(
 
 /** Holds the header row only: an example row could be imported by mistake. */
 export function buildImportTemplate(entityType: EntityType): ExportTable {
-  return buildMasterDataTable(entityType, [], {});
+  return buildMasterDataTable(entityType, [], new Map());
 }

@@ -8,7 +8,7 @@ export type FieldValues = Partial<Record<string, FieldValue>>;
 
 export type MasterDataRecord = RecordByEntityType[EntityType];
 
-export type CustomersById = Readonly<Partial<Record<string, Customer>>>;
+export type CustomersById = ReadonlyMap<string, Customer>;
 
 /** Returns `record` as a file holds it: a machine names its customer in three columns. */
 export function getRecordValues(
@@ -19,7 +19,7 @@ export function getRecordValues(
     return record;
   }
   const { qrCode, serial, model, location, visitIntervalDays, lastCounter, active } = record;
-  const customer = customersById[record.customerId];
+  const customer = customersById.get(record.customerId);
   return {
     qrCode,
     serial,
