@@ -1,29 +1,19 @@
-/** The packages that ship only ES modules or untranspiled React Native source. */
-const TRANSFORMED_PACKAGES = [
+/** The packages whose React Native build is an ES module or untranspiled source. */
+const PHONE_TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@reduxjs/toolkit',
   '@shopify/flash-list',
+  '@firebase/(?!firestore)[^/]*',
   'color[^/]*',
+  'firebase',
+  'immer',
+  'react-redux',
   'uuid',
 ];
 
-const commonConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev', '<rootDir>/tests'],
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
-};
-
-/**
- * The "react-native" export condition selects ES module builds of these packages. Firestore's
- * also needs XMLHttpRequest, so tests use the Node builds.
- */
-const NODE_BUILD_PACKAGES = [
-  '@firebase/firestore',
-  '@firebase/util',
-  '@reduxjs/toolkit',
-  'immer',
-  'react-redux',
-];
+const roots = ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev', '<rootDir>/tests'];
 
 module.exports = {
   testTimeout: 90_000,
@@ -31,14 +21,15 @@ module.exports = {
   maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
     {
-      ...commonConfig,
       displayName: 'node',
+      roots,
       testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!uuid/)'],
     },
     {
-      ...commonConfig,
       displayName: 'phone',
       preset: '@react-native/jest-preset',
+      roots,
       testMatch: ['**/*.test.tsx'],
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
@@ -49,9 +40,9 @@ module.exports = {
         '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest',
         '^.+\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
-      moduleNameMapper: Object.fromEntries(
-        NODE_BUILD_PACKAGES.map(name => [`^${name}$`, require.resolve(name)]),
-      ),
+      transformIgnorePatterns: [`node_modules/(?!(${PHONE_TRANSFORMED_PACKAGES.join('|')})/)`],
+      // Firestore's React Native build needs XMLHttpRequest, so tests use its Node build.
+      moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
     },
   ],
 };
