@@ -1,1 +1,3 @@
-export {};
+export { importMasterData } from './importMasterData';
+export { inviteUser } from './inviteUser';
+export { updateUser } from './updateUser';

@@ -23,9 +23,9 @@ const MAX_SHEET_NAME_LENGTH = 31;
 /** The serial number of 1970-01-01 in Excel's 1900 date system. */
 const UNIX_EPOCH_SERIAL = 25_569;
 
-function createCell(value: CellValue, type: ColumnType): CellObject | undefined {
+function createCell(value: CellValue, type: ColumnType): CellObject {
   if (value === null) {
-    return undefined;
+    return { t: 'z' };
   }
   const { numberFormat } = COLUMN_STYLES[type];
   if (typeof value === 'string') {

@@ -25,7 +25,7 @@ export type ImportMasterDataRequest = z.infer<typeof importMasterDataRequestSche
 
 export interface ImportColumn {
   index: number;
-  /** "Column C" when the header cell is empty. */
+  /** Such as "Column 3" when the header cell is empty. */
   header: string;
   /** The column's first few non-empty values. */
   sampleValues: string[];
