@@ -1,14 +1,9 @@
-import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { AuditEvent } from '../../../src/domain/audit/auditEntry';
 import type { User } from '../../../src/domain/company/user';
-import { getDatabase } from './database';
+import { getDatabase, type DocumentWriter } from './database';
 
 export type AuditActor = Pick<User, 'id' | 'companyId' | 'displayName'>;
-
-/** A transaction or a write batch. */
-interface DocumentWriter {
-  create(reference: DocumentReference, data: DocumentData): unknown;
-}
 
 /** A deterministic `entryId` makes the write fail for a repeated request. */
 export function writeAuditEntry(

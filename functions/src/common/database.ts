@@ -4,10 +4,18 @@ import {
   getFirestore,
   Timestamp,
   type DocumentData,
+  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  type SetOptions,
 } from 'firebase-admin/firestore';
 import { decodeTimestamps, encodeTimestamps } from '../../../src/domain/common/timestampFields';
+
+/** A transaction or a write batch. */
+export interface DocumentWriter {
+  create(reference: DocumentReference, data: DocumentData): unknown;
+  set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
+}
 
 // Initialised on first use, because the CLI loads this module to discover the functions.
 function getAdminApp(): App {

@@ -1,9 +1,4 @@
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentReference,
-  type SetOptions,
-} from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { groupBy } from '../../../src/domain/common/groupBy';
 import { isEffectiveReport, type ReportSummary } from '../../../src/domain/reports/reportSummary';
 import { isBillingPending } from '../../../src/domain/summaries/billingPending';
@@ -13,12 +8,7 @@ import {
   getVisitWeekStart,
   getWeeklySummaryId,
 } from '../../../src/domain/summaries/weeklySummary';
-import { getDatabase, toDocumentData } from '../common/database';
-
-/** A transaction or a write batch. */
-interface SummaryWriter {
-  set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
-}
+import { getDatabase, toDocumentData, type DocumentWriter } from '../common/database';
 
 /** Fields that exist only so that queries can filter on them. */
 function deriveQueryFields(summary: ReportSummary) {
@@ -31,7 +21,7 @@ function deriveQueryFields(summary: ReportSummary) {
 }
 
 /** Merges without reading, so reports of different machines never conflict on the document. */
-function mergeWeeklyRows(writer: SummaryWriter, documentId: string, rows: ReportSummary[]): void {
+function mergeWeeklyRows(writer: DocumentWriter, documentId: string, rows: ReportSummary[]): void {
   const reference = getDatabase().collection('weeklySummaries').doc(documentId);
   const pendingIdTransforms = [...groupBy(rows, isBillingPending)].map(([isPending, group]) => {
     const ids = group.map(row => row.id);
@@ -56,7 +46,7 @@ function mergeWeeklyRows(writer: SummaryWriter, documentId: string, rows: Report
  * The only writer of `reportSummaries` and `weeklySummaries`. It stores whole summaries, so a
  * caller that changes a stored one must read it in the same transaction.
  */
-export function writeSummaries(writer: SummaryWriter, summaries: readonly ReportSummary[]): void {
+export function writeSummaries(writer: DocumentWriter, summaries: readonly ReportSummary[]): void {
   for (const summary of summaries) {
     const reference = getDatabase().collection('reportSummaries').doc(summary.id);
     const fields = toDocumentData({ ...summary, ...deriveQueryFields(summary) });
