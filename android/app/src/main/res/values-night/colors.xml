@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#17100C</color>
+    <color name="accent">#F0A46E</color>
+</resources>
