@@ -1,1 +1,1 @@
-export {};
+export { createStatement } from './createStatement';
