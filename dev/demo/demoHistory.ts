@@ -1,4 +1,5 @@
 import type { Company } from '../../src/domain/company/company';
+import { createCorrectionRemark } from '../../src/domain/drafts/automaticRemarks';
 import { getReportNumber } from '../../src/domain/reports/reportNumber';
 import { addDays, DAY_MS, getMonthStart, getWeekdayIndex } from '../../src/domain/time/localTime';
 import { LIGHTING_FAULT_NOTES, POWER_FAULT_NOTES } from './catalog';
@@ -33,7 +34,7 @@ const RECENT_INCIDENTS: Record<number, Partial<VisitWork>> = {
     activityLabels: ['Repair'],
     quantitiesByArticleName: {},
     counterReset: true,
-    remarks: 'Control board replaced.\nCounter replaced or reset.',
+    remarks: 'Control board replaced.',
   },
   70: { lightingNote: LIGHTING_FAULT_NOTES[1] },
 };
@@ -119,7 +120,7 @@ function correctWork(work: MeteredWork, deviceCreatedAt: number): MeteredWork {
     originalReportId: work.id,
     deviceCreatedAt,
     quantitiesByArticleName: { ...work.quantitiesByArticleName, 'Espresso beans': 1 },
-    remarks: `Only 1 kg of beans was delivered.\nCorrects report ${originalNumber}.`,
+    remarks: `Only 1 kg of beans was delivered.\n${createCorrectionRemark(originalNumber)}`,
   };
 }
 

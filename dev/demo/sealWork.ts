@@ -1,3 +1,5 @@
+import { joinNonEmpty } from '../../src/domain/common/text';
+import { createResetRemark } from '../../src/domain/drafts/automaticRemarks';
 import { formatCustomerAddress } from '../../src/domain/masterData/customer';
 import { sealReport } from '../../src/domain/reports/contentHash';
 import { buildMediaPath } from '../../src/domain/reports/mediaPaths';
@@ -17,6 +19,12 @@ import { getHostUtcOffsetMinutes } from './hostTime';
 const UPLOAD_DELAY_MS = 70_000;
 
 export type UploadedReport = Report & { serverCreatedAt: number };
+
+function buildRemarks({ remarks, counterReset, counterPrev, counterNow }: MeteredWork): string {
+  const resetRemark =
+    counterReset && counterPrev !== null ? createResetRemark(counterPrev, counterNow) : null;
+  return joinNonEmpty([remarks, resetRemark], '\n');
+}
 
 function buildReportContent(work: MeteredWork, masterData: MasterData): ReportContent {
   const { id, machine, quantitiesByArticleName } = work;
@@ -46,7 +54,7 @@ function buildReportContent(work: MeteredWork, masterData: MasterData): ReportCo
     machineSerial: machine.serial,
     activities: activityTypes.map(type => type.id),
     activityLabels: activityTypes.map(type => type.label),
-    remarks: work.remarks,
+    remarks: buildRemarks(work),
     powerOk: work.powerNote === null,
     powerNote: work.powerNote,
     lightingOk: work.lightingNote === null,

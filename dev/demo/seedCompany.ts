@@ -92,11 +92,9 @@ function writeMedia({ reports, summaries }: CompanyHistory): Promise<void> {
   });
 }
 
-async function writeServerState(history: CompanyHistory): Promise<void> {
-  const { summaries, statements, auditEntries } = history;
+async function writeAuditEntriesAndStatements(history: CompanyHistory): Promise<void> {
+  const { statements, auditEntries } = history;
   const [manager] = history.users;
-  const summariesByWeek = [...groupBy(summaries, getWeeklySummaryId).values()].flat();
-  await writeInChunks(summariesByWeek, writeSummaries);
   await writeEach(auditEntries, (writer, { actor, event, at }) =>
     writeAuditEntry(backdateWriter(writer, at), actor, event),
   );
@@ -105,8 +103,16 @@ async function writeServerState(history: CompanyHistory): Promise<void> {
   );
 }
 
-/** The reports arrive with their summaries, so `verifyReport` must not queue a run for each. */
-async function writeReports(suite: EmulatorSuite, { reports }: CompanyHistory): Promise<void> {
+/**
+ * The emulator delivers trigger events one at a time, so `verifyReport` is disabled meanwhile. A
+ * reload of the functions enables it again; it then finds the summary and changes nothing.
+ */
+async function writeReports(
+  suite: EmulatorSuite,
+  { reports, summaries }: CompanyHistory,
+): Promise<void> {
+  const summariesByWeek = [...groupBy(summaries, getWeeklySummaryId).values()].flat();
+  await writeInChunks(summariesByWeek, writeSummaries);
   await setTriggersEnabled(suite, false);
   try {
     await writeRecords('reports', reports);
@@ -136,7 +142,7 @@ export async function seedCompany(suite: EmulatorSuite, seed: CompanySeed): Prom
   if (history.reports.length > 0) {
     await writeReports(suite, history);
   }
-  await writeServerState(history);
+  await writeAuditEntriesAndStatements(history);
   if (seed.includeMedia) {
     await writeMedia(history);
   }

@@ -1,6 +1,7 @@
 import { compareVisitOrder } from '../../../src/domain/billing/overlappingVisits';
 import { buildChargeLines, type CurrentPrices } from '../../../src/domain/billing/reportLines';
 import { groupBy } from '../../../src/domain/common/groupBy';
+import { sortByText } from '../../../src/domain/common/sorting';
 import type { ReportRow } from '../../../src/domain/reports/reportSummary';
 
 /** Firestore's limit for the values of an "in" filter. */
@@ -43,9 +44,10 @@ function fitsInBatch(parts: CustomerRows[]): boolean {
 
 /** Returns the rows of each transaction, in customer name order. */
 export function splitIntoBatches(rows: readonly ReportRow[], prices: CurrentPrices): ReportRow[][] {
-  const parts = [...groupBy(rows, row => row.customerId).values()]
-    .sort(([first], [second]) => first.customerName.localeCompare(second.customerName))
-    .flatMap(customerRows => splitCustomerRows(customerRows, prices));
+  const rowsByCustomer = [...groupBy(rows, row => row.customerId).values()];
+  const parts = sortByText(rowsByCustomer, ([row]) => row.customerName).flatMap(customerRows =>
+    splitCustomerRows(customerRows, prices),
+  );
   const batches: CustomerRows[][] = [];
   for (const part of parts) {
     const lastBatch = batches.at(-1);

@@ -1,5 +1,5 @@
 import { groupBy } from '../common/groupBy';
-import { compareStrings, createSearchKey } from '../common/text';
+import { sortByText } from '../common/sorting';
 import type { Company } from '../company/company';
 import type { Article } from '../masterData/article';
 import { formatCustomerAddress, type Customer } from '../masterData/customer';
@@ -111,13 +111,9 @@ export function previewStatements(
     .flatMap(group => listReportChanges(group, context));
   const customersById = new Map(sources.customers.map(customer => [customer.id, customer]));
 
-  return [...groupBy(changes, ({ row, currency }) => `${row.customerId}/${currency}`).values()]
-    .map(group => {
-      const customer = customersById.get(group[0].row.customerId);
-      const preview = buildPreview(group.sort(compareChanges), customer);
-      const { customerName, customerId, currency } = preview.content;
-      return { preview, sortKey: [createSearchKey(customerName), customerId, currency].join('\t') };
-    })
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-    .map(({ preview }) => preview);
+  const changeGroups = groupBy(changes, ({ row, currency }) => `${row.customerId}/${currency}`);
+  const previews = [...changeGroups.values()].map(group =>
+    buildPreview(group.sort(compareChanges), customersById.get(group[0].row.customerId)),
+  );
+  return sortByText(previews, ({ content }) => `${content.customerName}\t${content.currency}`);
 }

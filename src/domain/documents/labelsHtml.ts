@@ -8,7 +8,7 @@ export const LABELS_PER_SHEET = 14;
 /** ISO/IEC 18004 requires a light margin of four modules. */
 const QUIET_ZONE_MODULES = 4;
 
-const MAX_CODE_FONT_SIZE_PT = 20;
+const MAX_CODE_FONT_SIZE_PT = 16;
 /** The area of the code's text box, less what line breaks waste, in square points. */
 const CODE_AREA = 5600;
 

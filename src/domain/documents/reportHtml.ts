@@ -20,11 +20,12 @@ const REPORT_STYLES = `
   .notice { margin-top: 4mm; padding: 2.5mm 3.5mm; border: 1.2pt solid var(--error); border-radius: 2mm; }
   .notice strong, .fault { color: var(--error); }
   .fields th { width: 32mm; color: var(--secondary); font-weight: 400; }
+  .check { display: flex; justify-content: space-between; }
   .photos { display: flex; gap: 3mm; break-inside: avoid; }
-  .photos .image { flex: 1; min-width: 0; max-width: 56mm; height: 38mm; border-radius: 2mm; background: var(--tint); }
+  .photos .image { flex: 1; min-width: 0; max-width: 44mm; height: 33mm; border-radius: 2mm; background: var(--tint); }
   .image { object-fit: contain; }
   p.image { display: flex; align-items: center; justify-content: center; text-align: center; }
-  figure .image { width: 100%; height: 22mm; }
+  figure .image { width: 100%; height: 20mm; }
   figcaption { padding-top: 1.2mm; border-top: 0.75pt solid var(--text); }
   .sign-off { break-inside: avoid; }
   footer { padding: 2.5mm 3.5mm; border-radius: 2mm; background: var(--tint); }
@@ -69,7 +70,12 @@ function renderField(label: string, value: HtmlValue, valueClass = ''): Markup {
 
 function renderCheck(label: string, isOk: boolean, note: string | null): Markup {
   const result = isOk ? html`<strong>OK</strong>` : html`<strong class="fault">Fault</strong>`;
-  return renderField(label, [result, note && html`<p class="multiline">${note}</p>`]);
+  return html`<tr>
+    <td>
+      <div class="check"><span class="secondary">${label}</span>${result}</div>
+      <p class="multiline">${note}</p>
+    </td>
+  </tr>`;
 }
 
 function renderVisit(report: Report): Markup {

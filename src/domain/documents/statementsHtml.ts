@@ -20,6 +20,8 @@ const DOCUMENT_TYPE = 'Statement';
 
 const STATEMENT_STYLES = `
   article + article { break-before: page; }
+  table { table-layout: fixed; }
+  .number { width: 32mm; white-space: normal; }
   thead th { border-bottom: 0.75pt solid var(--text); }
   tbody { break-inside: avoid; border-bottom: 0.5pt solid var(--border); }
   tbody th { padding: 2.2mm 0 0.6mm; border: 0; font-size: 9pt; font-weight: 400; }
