@@ -23,6 +23,15 @@ const MAX_SHEET_NAME_LENGTH = 31;
 /** The serial number of 1970-01-01 in Excel's 1900 date system. */
 const UNIX_EPOCH_SERIAL = 25_569;
 
+/** A serial number counts days and has no time zone, so every reader sees the same time. */
+function toDateSerial(value: Date, type: ColumnType): number {
+  if (type === 'time') {
+    return (value.getTime() % DAY_MS) / DAY_MS;
+  }
+  const serial = value.getTime() / DAY_MS + UNIX_EPOCH_SERIAL;
+  return type === 'date' ? Math.floor(serial) : serial;
+}
+
 function createCell(value: CellValue, type: ColumnType): CellObject {
   if (value === null) {
     return { t: 'z' };
@@ -31,11 +40,7 @@ function createCell(value: CellValue, type: ColumnType): CellObject {
   if (typeof value === 'string') {
     return { t: 's', v: value, z: numberFormat };
   }
-  // A serial number has no time zone, whereas SheetJS can convert a Date with the device's.
-  const number =
-    typeof value === 'number'
-      ? roundCellNumber(value)
-      : value.getTime() / DAY_MS + UNIX_EPOCH_SERIAL;
+  const number = typeof value === 'number' ? roundCellNumber(value) : toDateSerial(value, type);
   return { t: 'n', v: number, z: numberFormat };
 }
 

@@ -1,10 +1,13 @@
 import { groupBy } from '../common/groupBy';
 import type { FieldValue } from './recordValues';
 
-/** Letter case and spacing do not distinguish two names or numbers. */
+/** Letter case, spacing and typographic punctuation do not distinguish two names or numbers. */
 export function createMatchKey(value: FieldValue = null): string {
   return String(value ?? '')
     .toLowerCase()
+    .replace(/[‘’‚´`]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[–—]/g, '-')
     .replace(/\s+/g, ' ');
 }
 

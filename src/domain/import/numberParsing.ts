@@ -5,8 +5,8 @@ const CURRENCY_PATTERN = /[€£$]|EURO?|CHF|GBP|USD|[.,][-–]{1,2}/gi;
 
 // A group separator is followed by exactly three digits and never follows a leading zero.
 const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
-  '.': /^([+-]?)([1-9]\d{0,2}(?:[,'’\s]\d{3})+|\d*)(?:\.(\d+))?$/,
-  ',': /^([+-]?)([1-9]\d{0,2}(?:[.'’\s]\d{3})+|\d*)(?:,(\d+))?$/,
+  '.': /^([+-]?)([1-9]\d{0,2}(?:[,'’\s]\d{3})+|\d*)(?:\.(\d+))?(E[+-]?\d+)?$/i,
+  ',': /^([+-]?)([1-9]\d{0,2}(?:[.'’\s]\d{3})+|\d*)(?:,(\d+))?(E[+-]?\d+)?$/i,
 };
 
 const DECIMAL_MARKS: DecimalMark[] = ['.', ','];
@@ -17,15 +17,15 @@ interface NumberReading {
 }
 
 function listReadings(text: string): NumberReading[] {
-  const numberText = text.replace(CURRENCY_PATTERN, '').replace('−', '-').trim();
+  const numberText = text.normalize('NFKC').replace(CURRENCY_PATTERN, ' ').replace('−', '-').trim();
   return DECIMAL_MARKS.flatMap(decimalMark => {
     const match = NUMBER_PATTERNS[decimalMark].exec(numberText);
-    if (!match || !/\d/.test(numberText)) {
+    if (!match) {
       return [];
     }
-    const [, sign, integerPart, fractionPart = ''] = match;
-    const value = Number(`${sign}${integerPart.replace(/\D/g, '')}.${fractionPart}`);
-    return [{ decimalMark, value }];
+    const [, sign, integerPart, fractionPart = '', exponent = ''] = match;
+    const value = Number(`${sign}${integerPart.replace(/\D/g, '')}.${fractionPart}${exponent}`);
+    return Number.isFinite(value) ? [{ decimalMark, value }] : [];
   });
 }
 

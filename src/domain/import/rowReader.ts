@@ -17,6 +17,8 @@ const FORMULA_ERROR_PATTERN = /^#(N\/A|NV|[A-Z/0]+[!?])$/;
 /** What Excel saves to CSV for a long number, such as "5.60225E+19". */
 const SHORTENED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d\d$/;
 
+const TOTAL_LABEL_PATTERN = /^((sub|grand )?totals?|sum|(zwischen|gesamt)?summe|gesamt):?$/i;
+
 /** Converts a non-empty cell. */
 type CellParser = (cell: SheetCell) => FieldValue;
 
@@ -77,6 +79,12 @@ function assertCellIsReadable({ text, problem }: SheetCell, label: string): void
   }
 }
 
+function isTotalRow(values: FieldValues): boolean {
+  const texts = Object.values(values).filter(value => typeof value === 'string');
+  const hasNumber = Object.values(values).some(value => typeof value === 'number');
+  return hasNumber && texts.length === 1 && TOTAL_LABEL_PATTERN.test(texts[0]);
+}
+
 /** Returns a function that converts a row of `table` to field values or throws InvalidRowError. */
 export function createRowReader(
   table: SourceTable,
@@ -103,6 +111,9 @@ export function createRowReader(
       const cell = getCell(row, columnIndex);
       assertCellIsReadable(cell, field.label);
       values[field.name] = cell.text === '' ? null : parseCell(cell);
+    }
+    if (isTotalRow(values)) {
+      throw new InvalidRowError('This row holds a total, so it is left out.');
     }
     return values;
   };

@@ -12,7 +12,7 @@ import { createSheet, type Sheet, type SheetCell } from '../../../../src/domain/
 import type { EntityType } from '../../../../src/domain/masterData/entityTypes';
 import { MAX_IMPORT_FILE_BYTES } from '../../../../src/domain/requests/importMasterData';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const DELIMITERS = [';', ',', '\t', '|'];
 
 /** Excel reads this first line as a setting and does not show it as a row. */
