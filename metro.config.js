@@ -1,3 +1,13 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // Logs, emulator data and test builds change constantly and need no watching.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\]\.cache[/\\](emulators|logs|vite|web)[/\\]/,
+    ].flat(),
+  },
+});

@@ -1,4 +1,5 @@
-// Renders the Android and iOS icons and launch logos. Run: node --import tsx scripts/generateIcons.ts
+// Renders the app icons, launch logos and favicon. Run: node --import tsx scripts/generateIcons.ts
+import { writeFileSync } from 'node:fs';
 import { LOGO_MARK, LOGO_SVG, LOGO_TILE_COLOR } from '../src/domain/documents/logo';
 import { launchChromium } from './lib/chromium';
 import { runMain } from './lib/commandLine';
@@ -70,6 +71,7 @@ function listIosIcons(): IconFile[] {
 }
 
 runMain(async () => {
+  writeFileSync('web/public/logo.svg', LOGO_SVG);
   const browser = await launchChromium();
   try {
     const page = await browser.newPage();

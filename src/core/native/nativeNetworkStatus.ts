@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import type { NetworkStatus } from '../services/appServices';
+import { subscribeToForeground } from '../services/foreground';
 
 /** The subscriptions to NetInfo and AppState last as long as the process. */
 export function createNativeNetworkStatus(): NetworkStatus {
@@ -20,10 +20,8 @@ export function createNativeNetworkStatus(): NetworkStatus {
   });
 
   // iOS sends no event for a change that happened in the background.
-  AppState.addEventListener('change', appState => {
-    if (appState === 'active') {
-      NetInfo.refresh().catch(error => console.warn('NetInfo.refresh failed', error));
-    }
+  subscribeToForeground(() => {
+    NetInfo.refresh().catch(error => console.warn('NetInfo.refresh failed', error));
   });
 
   return {
