@@ -50,16 +50,19 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
     }
 
+    // The schemas and regular expressions count code points. size() counts UTF-16 code units.
+    function isText(value, maxLength) {
+      return value is string && value.matches('(?s).{0,' + string(maxLength) + '}');
+    }
+
     // The character class excludes what JavaScript's trim() removes.
     function isRequiredText(value, maxLength) {
-      return value is string
-        && value.size() <= maxLength
-        && value.matches('(?s).*[^\\s\\p{Z}\\x{000B}\\x{FEFF}].*');
+      return isText(value, maxLength) && value.matches('(?s).*[^\\s\\p{Z}\\x{000B}\\x{FEFF}].*');
     }
 
     function hasOptionalText(data, fieldName, maxLength) {
       let value = data.get(fieldName, null);
-      return value == null || (value is string && value.size() <= maxLength);
+      return value == null || isText(value, maxLength);
     }
 
     function hasOptionalPrice(data, fieldName) {
