@@ -24,20 +24,17 @@ interface BillingRun extends Caller, Pick<BillingStatement, 'runId' | 'to'> {
   articles: Article[];
 }
 
-/** Reads the current state of `batch` and of every report that can overlap it. */
+/** Rereads `batch`, which is in `customerId` order, with every report that can overlap it. */
 async function readSummaries(transaction: Transaction, companyId: string, batch: ReportRow[]) {
   const startTimes = batch.map(row => row.startAt);
   const query = getDatabase()
     .collection('reportSummaries')
     .where('companyId', '==', companyId)
-    .where('customerId', 'in', listCustomerIds(batch))
+    .where('customerId', '>=', batch[0].customerId)
+    .where('customerId', '<=', batch[batch.length - 1].customerId)
     .where('startAt', '>=', Timestamp.fromMillis(Math.min(...startTimes) - OVERLAP_WINDOW_MS))
     .where('startAt', '<=', Timestamp.fromMillis(Math.max(...startTimes) + OVERLAP_WINDOW_MS));
   return (await transaction.get(query)).docs.map(decodeSnapshot) as ReportSummary[];
-}
-
-function listCustomerIds(rows: ReportRow[]): string[] {
-  return [...new Set(rows.map(row => row.customerId))];
 }
 
 async function billInTransaction(
@@ -56,7 +53,7 @@ async function billInTransaction(
   const counter = await transaction.get(getStatementCounter(company.id));
   const rows = await readSummaries(transaction, company.id, batch);
   const [customers, referencedStatements] = await Promise.all([
-    readCompanyDocuments('customers', listCustomerIds(batch)),
+    readCompanyDocuments('customers', [...new Set(batch.map(row => row.customerId))]),
     readCompanyDocuments('billingStatements', listReferencedStatementIds(rows)),
   ]);
 

@@ -8,22 +8,28 @@ import { splitIntoBatches } from './splitIntoBatches';
 
 const PRICES = getCurrentPrices(buildCompany(), []);
 
-function buildRows(rowCount: number, getOverrides: (index: number) => Partial<ReportSummary>) {
-  return Array.from({ length: rowCount }, (_, index) =>
-    buildReportSummary({ startAt: index * HOUR_MS, ...getOverrides(index) }),
+/** Each row has the most and longest lines that the form allows. Three of them fill a batch. */
+function buildLargeRows(customerIds: string[]): ReportSummary[] {
+  const line = buildDeliveryLine({ articleName: '豆'.repeat(120) });
+  const fields = { machineQr: '機'.repeat(500), deliveryLines: Array(100).fill(line) };
+  return customerIds.map((customerId, index) =>
+    buildReportSummary({ ...fields, customerId, startAt: index * HOUR_MS }),
   );
 }
 
-it('puts all rows of at most 30 customers in a batch', () => {
-  const rows = buildRows(70, index => ({ customerId: `customer-${index % 35}` }));
+it("keeps a customer's rows in one batch", () => {
+  const rows = buildLargeRows(['customer-2', 'customer-1', 'customer-2', 'customer-1']);
 
-  expect(splitIntoBatches(rows, PRICES).map(batch => batch.length)).toEqual([60, 10]);
+  const batches = splitIntoBatches(rows, PRICES);
+
+  expect(batches.map(batch => batch.map(row => row.customerId))).toEqual([
+    ['customer-1', 'customer-1'],
+    ['customer-2', 'customer-2'],
+  ]);
 });
 
 it('splits a large customer into statements below 1 MiB', () => {
-  const line = buildDeliveryLine({ articleName: '豆'.repeat(120) });
-  const deliveryLines = Array.from({ length: 100 }, () => line);
-  const rows = buildRows(10, () => ({ machineQr: '機'.repeat(500), deliveryLines }));
+  const rows = buildLargeRows(Array(10).fill('customer-1'));
 
   const statements = splitIntoBatches(rows, PRICES).flatMap(batch => {
     const ledger = new BillingLedger();
