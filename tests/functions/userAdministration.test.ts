@@ -3,7 +3,6 @@ import {
   confirmPasswordReset,
   createUserWithEmailAndPassword,
   sendPasswordResetEmail,
-  signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { TEST_SUITE } from '../../dev/emulatorSuites';

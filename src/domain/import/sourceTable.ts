@@ -1,7 +1,7 @@
 import { formatNumber } from '../common/numberFormat';
 import type { EntityType } from '../masterData/entityTypes';
 import { MAX_IMPORT_ROW_COUNT, type ImportColumn } from '../requests/importMasterData';
-import { findHeaderIndex } from './headerDetection';
+import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './headerDetection';
 import { ImportFileError } from './importErrors';
 import { getCell, type Sheet, type SheetRow } from './sheet';
 
@@ -12,6 +12,19 @@ export interface SourceTable {
   sheetName: string | null;
   headers: string[];
   rows: SheetRow[];
+}
+
+function assertDataRowLimit(dataRowCount: number): void {
+  if (dataRowCount > MAX_IMPORT_ROW_COUNT) {
+    throw new ImportFileError(
+      `This file has more than ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows. Split it into smaller files and import them one by one.`,
+    );
+  }
+}
+
+/** Refuses a sheet that is too long wherever its header is, before its cells are converted. */
+export function assertSheetRowLimit(filledRowCount: number): void {
+  assertDataRowLimit(filledRowCount - HEADER_SEARCH_ROW_COUNT);
 }
 
 export function extractTable(sheet: Sheet, entityType: EntityType): SourceTable {
@@ -28,11 +41,7 @@ export function extractTable(sheet: Sheet, entityType: EntityType): SourceTable 
   if (rows.length === 0) {
     throw new ImportFileError('This file has no rows below its column headings.');
   }
-  if (rows.length > MAX_IMPORT_ROW_COUNT) {
-    throw new ImportFileError(
-      `This file has more than ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows. Split it into smaller files and import them one by one.`,
-    );
-  }
+  assertDataRowLimit(rows.length);
   return { sheetName: sheet.name, headers, rows };
 }
 

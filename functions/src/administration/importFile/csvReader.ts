@@ -9,6 +9,7 @@ import {
 } from '../../../../src/domain/import/headerDetection';
 import { ImportFileError } from '../../../../src/domain/import/importErrors';
 import { createSheet, type Sheet, type SheetCell } from '../../../../src/domain/import/sheet';
+import { assertSheetRowLimit } from '../../../../src/domain/import/sourceTable';
 import type { EntityType } from '../../../../src/domain/masterData/entityTypes';
 import { MAX_IMPORT_FILE_BYTES } from '../../../../src/domain/requests/importMasterData';
 
@@ -38,44 +39,41 @@ function toCell(value: string): SheetCell {
   return { text: unescapeFormula(normalizeText(value).replace(TEXT_FORMULA_PATTERN, '$1')) };
 }
 
-function parseSheet(text: string, delimiter: string, rowLimit?: number) {
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    preview: rowLimit,
-  });
-  return {
-    sheet: createSheet(
-      null,
-      data.map(values => values.map(toCell)),
-    ),
-    errors,
-  };
+function isRowFilled(values: string[]): boolean {
+  return values.some(value => value.trim() !== '');
+}
+
+function toSheet(rows: string[][]): Sheet {
+  // Excel can save a million empty rows, which are not worth converting.
+  const cellRows = rows.map(values => (isRowFilled(values) ? values.map(toCell) : []));
+  return createSheet(null, cellRows);
+}
+
+function parseRows(text: string, delimiter: string, rowLimit?: number) {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rowLimit });
 }
 
 /** Papa's own guess fails below a title and when the values hold many commas. */
 function findDelimiter(text: string, entityType: EntityType): string {
-  const sheets = DELIMITERS.map(
-    delimiter => parseSheet(text, delimiter, HEADER_SEARCH_ROW_COUNT).sheet,
+  const sheets = DELIMITERS.map(delimiter =>
+    toSheet(parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data),
   );
   return DELIMITERS[findSheetIndex(sheets, entityType)];
 }
 
-/** Returns a function that reads the file's first `rowLimit` rows, or all of them. */
-export function openCsv(content: Buffer, entityType: EntityType): (rowLimit?: number) => Sheet {
+export function readCsv(content: Buffer, entityType: EntityType): Sheet {
   const fileText = decodeText(content).replace(/\r\n?/g, '\n');
   const text = fileText.replace(DELIMITER_LINE_PATTERN, '');
   const delimiter = DELIMITER_LINE_PATTERN.exec(fileText)?.[1] ?? findDelimiter(text, entityType);
 
-  return rowLimit => {
-    const { sheet, errors } = parseSheet(text, delimiter, rowLimit);
-    // After a quote error the parser merges rows, so no later row can be trusted.
-    const quoteError = errors.find(error => error.type === 'Quotes');
-    if (quoteError) {
-      throw new ImportFileError(
-        `A quotation mark in row ${(quoteError.row ?? 0) + 1} is not closed properly. Correct it and choose the file again.`,
-      );
-    }
-    return sheet;
-  };
+  const { data: rows, errors } = parseRows(text, delimiter);
+  // After a quote error the parser merges rows, so no later row can be trusted.
+  const quoteError = errors.find(error => error.type === 'Quotes');
+  if (quoteError) {
+    throw new ImportFileError(
+      `A quotation mark in row ${(quoteError.row ?? 0) + 1} is not closed properly. Correct it and choose the file again.`,
+    );
+  }
+  assertSheetRowLimit(rows.filter(isRowFilled).length);
+  return toSheet(rows);
 }

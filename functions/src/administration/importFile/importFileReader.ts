@@ -1,14 +1,12 @@
-import { HEADER_SEARCH_ROW_COUNT } from '../../../../src/domain/import/headerDetection';
 import { ImportFileError } from '../../../../src/domain/import/importErrors';
 import { extractTable, type SourceTable } from '../../../../src/domain/import/sourceTable';
 import type { EntityType } from '../../../../src/domain/masterData/entityTypes';
 import {
   FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,
-  MAX_IMPORT_ROW_COUNT,
 } from '../../../../src/domain/requests/importMasterData';
-import { openCsv } from './csvReader';
-import { openXlsx } from './xlsxReader';
+import { readCsv } from './csvReader';
+import { readXlsx } from './xlsxReader';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -32,10 +30,6 @@ export function readImportFile(content: Buffer, entityType: EntityType): SourceT
       `This file is ${format.description}. Open your list in Excel and save it as a plain XLSX or CSV file.`,
     );
   }
-  const openFile = hasSignature(content, ZIP_SIGNATURE) ? openXlsx : openCsv;
-  const readSheet = openFile(content, entityType);
-
-  // This pass over the first rows refuses a file that is too long before all of it is parsed.
-  extractTable(readSheet(MAX_IMPORT_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT), entityType);
-  return extractTable(readSheet(), entityType);
+  const readSheet = hasSignature(content, ZIP_SIGNATURE) ? readXlsx : readCsv;
+  return extractTable(readSheet(content, entityType), entityType);
 }

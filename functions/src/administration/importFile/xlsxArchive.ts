@@ -1,7 +1,15 @@
 import { unzipSync, zipSync } from 'fflate';
 import { ImportFileError } from '../../../../src/domain/import/importErrors';
+import { assertSheetRowLimit } from '../../../../src/domain/import/sourceTable';
 
 const MAX_INFLATED_MEGABYTES = 20;
+
+/** SheetJS takes seconds to parse a long sheet, even with its `sheetRows` option. */
+function countFilledRows(xmlPart: Uint8Array): number {
+  const rows = Buffer.from(xmlPart).toString('latin1').split('</row>');
+  // A cell's value is in a <v> element, or in a <t> element when it is an inline string.
+  return rows.filter(rowXml => /[^>]<\/[vt]>/.test(rowXml)).length;
+}
 
 /**
  * Returns the workbook's XML parts as an uncompressed archive. SheetJS inflates without a limit,
@@ -23,5 +31,6 @@ export function inflateArchive(content: Uint8Array): Uint8Array {
       return true;
     },
   });
+  Object.values(parts).forEach(part => assertSheetRowLimit(countFilledRows(part)));
   return zipSync(parts, { level: 0 });
 }

@@ -9,20 +9,6 @@ import { convertCell } from './xlsxCells';
 /** Bounds the work on a sheet with a stray cell far to the right. */
 const MAX_COLUMN_COUNT = 256;
 
-/** fflate and SheetJS report a malformed file with plain errors. */
-function refuseIfMalformed<Result>(parse: () => Result): Result {
-  try {
-    return parse();
-  } catch (error) {
-    if (error instanceof ImportFileError) {
-      throw error;
-    }
-    throw new ImportFileError(
-      'This file is damaged or is not an XLSX workbook. Open your list in Excel and save it as XLSX.',
-    );
-  }
-}
-
 /** A cell merged down a column, such as the customer of several machines, applies to each row. */
 function fillMergedCells({ '!data': rows = [], '!merges': merges = [] }: WorkSheet): void {
   for (const { s: start, e: end } of merges) {
@@ -52,16 +38,22 @@ function listVisibleSheets({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] 
   );
 }
 
-/** Returns a function that reads the first `rowLimit` rows, or all, of the best-fitting sheet. */
-export function openXlsx(content: Buffer, entityType: EntityType): (rowLimit?: number) => Sheet {
-  const archive = Buffer.from(refuseIfMalformed(() => inflateArchive(content)));
+function parseSheets(content: Buffer): Sheet[] {
+  try {
+    const archive = Buffer.from(inflateArchive(content));
+    return listVisibleSheets(read(archive, { dense: true, cellNF: true, cellHTML: false }));
+  } catch (error) {
+    // fflate and SheetJS report a malformed file with plain errors.
+    throw error instanceof ImportFileError
+      ? error
+      : new ImportFileError(
+          'This file is damaged or is not an XLSX workbook. Open your list in Excel and save it as XLSX.',
+        );
+  }
+}
 
-  return rowLimit => {
-    const sheets = refuseIfMalformed(() =>
-      listVisibleSheets(
-        read(archive, { dense: true, cellNF: true, cellHTML: false, sheetRows: rowLimit }),
-      ),
-    );
-    return sheets[findSheetIndex(sheets, entityType)] ?? createSheet(null, []);
-  };
+/** Returns the visible sheet whose headers fit `entityType` best. */
+export function readXlsx(content: Buffer, entityType: EntityType): Sheet {
+  const sheets = parseSheets(content);
+  return sheets[findSheetIndex(sheets, entityType)] ?? createSheet(null, []);
 }
