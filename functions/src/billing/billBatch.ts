@@ -33,7 +33,10 @@ async function readSummaries(transaction: Transaction, companyId: string, batch:
     .where('customerId', '>=', batch[0].customerId)
     .where('customerId', '<=', batch[batch.length - 1].customerId)
     .where('startAt', '>=', Timestamp.fromMillis(Math.min(...startTimes) - OVERLAP_WINDOW_MS))
-    .where('startAt', '<=', Timestamp.fromMillis(Math.max(...startTimes) + OVERLAP_WINDOW_MS));
+    .where('startAt', '<=', Timestamp.fromMillis(Math.max(...startTimes) + OVERLAP_WINDOW_MS))
+    // This order matches the composite index that also serves a customer's report list.
+    .orderBy('customerId')
+    .orderBy('startAt', 'desc');
   return (await transaction.get(query)).docs.map(decodeSnapshot) as ReportSummary[];
 }
 

@@ -8,7 +8,7 @@ import { splitIntoBatches } from './splitIntoBatches';
 
 const PRICES = getCurrentPrices(buildCompany(), []);
 
-/** Each row has the most and longest lines that the form allows. Three of them fill a batch. */
+/** Each row has the most and longest lines that the form allows. Four of them fill a batch. */
 function buildLargeRows(customerIds: string[]): ReportSummary[] {
   const line = buildDeliveryLine({ articleName: '豆'.repeat(120) });
   const fields = { machineQr: '機'.repeat(500), deliveryLines: Array(100).fill(line) };
@@ -18,13 +18,13 @@ function buildLargeRows(customerIds: string[]): ReportSummary[] {
 }
 
 it("keeps a customer's rows in one batch", () => {
-  const rows = buildLargeRows(['customer-2', 'customer-1', 'customer-2', 'customer-1']);
+  const rows = buildLargeRows(['b', 'a', 'b', 'a', 'a']);
 
   const batches = splitIntoBatches(rows, PRICES);
 
   expect(batches.map(batch => batch.map(row => row.customerId))).toEqual([
-    ['customer-1', 'customer-1'],
-    ['customer-2', 'customer-2'],
+    ['a', 'a', 'a'],
+    ['b', 'b'],
   ]);
 });
 
