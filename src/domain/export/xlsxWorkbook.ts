@@ -85,11 +85,11 @@ export function encodeWorkbook(tables: readonly ExportTable[]): string {
   for (const table of tables) {
     utils.book_append_sheet(workbook, createWorksheet(table), toSheetName(table.name));
   }
-  const content: ArrayBuffer = write(workbook, {
-    type: 'array',
+  const content: Uint8Array = write(workbook, {
+    type: 'buffer',
     bookType: 'xlsx',
     bookSST: true,
     compression: true,
   });
-  return fromByteArray(new Uint8Array(content));
+  return fromByteArray(content);
 }
