@@ -4,14 +4,15 @@ import type { PdfExporter } from '../../services/fileServices';
 import { awaitNativeResult } from '../awaitNativeResult';
 import { openShareSheet } from './shareSheet';
 
-const A4_POINTS = { width: 595, height: 842 };
+/** In points. The document's CSS sets the margins; by default iOS would add its own. */
+const A4_PAGE = { width: 595, height: 842, padding: 0 };
 
 /** On iOS the library never settles when its web view fails to load. */
 const CONVERSION_TIMEOUT_MS = 45_000;
 
 function convertToPdf(html: string): Promise<PDFResult> {
   return awaitNativeResult(
-    generatePDF({ html, ...A4_POINTS, bgColor: '#FFFFFF', shouldPrintBackgrounds: true }),
+    generatePDF({ html, ...A4_PAGE, bgColor: '#FFFFFF', shouldPrintBackgrounds: true }),
     CONVERSION_TIMEOUT_MS,
     'The PDF took too long to create. Please try again.',
   );
