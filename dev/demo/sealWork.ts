@@ -1,6 +1,6 @@
 import { joinNonEmpty } from '../../src/domain/common/text';
 import { createResetRemark } from '../../src/domain/drafts/automaticRemarks';
-import { formatCustomerAddress } from '../../src/domain/masterData/customer';
+import { createDraft } from '../../src/domain/drafts/createDraft';
 import { sealReport } from '../../src/domain/reports/contentHash';
 import { buildMediaPath } from '../../src/domain/reports/mediaPaths';
 import {
@@ -27,16 +27,18 @@ function buildRemarks({ remarks, counterReset, counterPrev, counterNow }: Metere
 }
 
 function buildReportContent(work: MeteredWork, masterData: MasterData): ReportContent {
-  const { id, machine, quantitiesByArticleName } = work;
+  const { id, machine, deviceCreatedAt, quantitiesByArticleName } = work;
   const { customer, technician, signerName } = work.site;
   const { company } = masterData;
   const identity = { id, companyId: company.id, userId: technician.id };
+  const origin = { id, deviceCreatedAt, utcOffsetMinutes: getHostUtcOffsetMinutes(work.startAt) };
   const activityTypes = masterData.activityTypes.filter(type =>
     work.activityLabels.some(label => label === type.label),
   );
   const articles = masterData.articles.filter(({ name }) => name in quantitiesByArticleName);
   return {
     ...identity,
+    ...origin,
     schemaVersion: REPORT_SCHEMA_VERSION,
     originalReportId: work.originalReportId,
     revision: work.originalReportId ? 1 : 0,
@@ -45,13 +47,7 @@ function buildReportContent(work: MeteredWork, masterData: MasterData): ReportCo
     currency: company.currency,
     hourlyRate: company.hourlyRate,
     userName: technician.displayName,
-    customerId: customer.id,
-    customerName: customer.name,
-    customerAddress: formatCustomerAddress(customer),
-    machineId: machine.id,
-    machineQr: machine.qrCode,
-    machineModel: machine.model,
-    machineSerial: machine.serial,
+    ...createDraft(origin, { customer, machine }).subject,
     activities: activityTypes.map(type => type.id),
     activityLabels: activityTypes.map(type => type.label),
     remarks: buildRemarks(work),
@@ -74,8 +70,6 @@ function buildReportContent(work: MeteredWork, masterData: MasterData): ReportCo
     startAt: work.startAt,
     endAt: work.endAt,
     minutes: calculateMinutes(work),
-    utcOffsetMinutes: getHostUtcOffsetMinutes(work.startAt),
-    deviceCreatedAt: work.deviceCreatedAt,
     customerSignerName: signerName,
     customerSignaturePath: buildMediaPath(identity, 'customer-signature.png'),
     employeeSignaturePath: buildMediaPath(identity, 'employee-signature.png'),
