@@ -24,7 +24,7 @@ module.exports = {
       displayName: 'node',
       roots,
       testMatch: ['**/*.test.ts'],
-      transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+      transformIgnorePatterns: ['node_modules/(?!(uuid|iconv-lite)/)'],
     },
     {
       displayName: 'phone',

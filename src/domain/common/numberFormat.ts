@@ -31,3 +31,7 @@ export function formatMoney(amount: number, currency: string): string {
   const sign = amount < 0 ? '−' : '';
   return `${sign}${CURRENCY_SYMBOLS[currency] ?? `${currency} `}${digits}`;
 }
+
+export function formatCents(amountCents: number, currency: string): string {
+  return formatMoney(amountCents / 100, currency);
+}

@@ -1,10 +1,14 @@
 import { z } from 'zod';
+import { numberInputSchema } from '../common/numberInput';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../common/text';
 
 export const priceSchema = z
   .number('Enter a number')
   .min(0, 'Enter 0 or more')
   .max(1_000_000, 'Enter at most 1,000,000');
+
+/** Converts the text of an optional price field. */
+export const priceInputSchema = numberInputSchema.pipe(priceSchema.nullable());
 
 /** The fields that a manager can write. */
 export const companyProfileSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sortByText } from '../common/sorting';
 import { createRequiredTextSchema } from '../common/text';
 import { masterDataRecordSchema } from './masterDataRecord';
 
@@ -19,3 +20,15 @@ export const activityTypeSchema = masterDataRecordSchema.extend(activityTypeFiel
 
 export type ActivityTypeFields = z.infer<typeof activityTypeFieldsSchema>;
 export type ActivityType = z.infer<typeof activityTypeSchema>;
+
+function getDefaultIndex({ label }: ActivityType): number {
+  const index = DEFAULT_ACTIVITY_LABELS.findIndex(defaultLabel => defaultLabel === label);
+  return index === -1 ? DEFAULT_ACTIVITY_LABELS.length : index;
+}
+
+/** Returns the default activities, most frequent first, then the company's own by label. */
+export function sortActivityTypes(activityTypes: readonly ActivityType[]): ActivityType[] {
+  return sortByText(activityTypes, activityType => activityType.label).sort(
+    (first, second) => getDefaultIndex(first) - getDefaultIndex(second),
+  );
+}

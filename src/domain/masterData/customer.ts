@@ -21,3 +21,8 @@ export type Customer = z.infer<typeof customerSchema>;
 export function formatCustomerAddress({ street, postcode, city }: CustomerFields): string | null {
   return joinNonEmpty([street, joinNonEmpty([postcode, city], ' ')], ', ') || null;
 }
+
+export function getCustomerSearchText(customer: Customer): string {
+  const { name, customerNumber, street, postcode, city, contactName } = customer;
+  return joinNonEmpty([name, customerNumber, street, postcode, city, contactName], ' ');
+}

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { numberInputSchema } from '../common/numberInput';
 import { hashText } from '../common/sha256';
 import { createOptionalTextSchema, createRequiredTextSchema, normalizeText } from '../common/text';
+import { getEpochDay, toLocalDate, type LocalDate } from '../time/localTime';
 import { masterDataRecordSchema } from './masterDataRecord';
 
 /** The fields that a manager can edit. */
@@ -16,6 +18,11 @@ export const machineFieldsSchema = z.object({
     .default(null),
   assignedUserId: z.string().nullable().default(null),
 });
+
+/** Converts the text of an interval field. */
+export const visitIntervalInputSchema = numberInputSchema.pipe(
+  machineFieldsSchema.shape.visitIntervalDays.unwrap(),
+);
 
 /** After creation `qrCode` is immutable and only the server changes `customerId`. */
 export const newMachineFieldsSchema = machineFieldsSchema.extend({
@@ -60,4 +67,12 @@ export type Machine = z.infer<typeof machineSchema>;
 /** The id derives from `qrCode`, so two offline phones that register one code create one machine. */
 export function deriveMachineId(companyId: string, qrCode: string): string {
   return `${companyId}_${hashText(normalizeText(qrCode))}`;
+}
+
+export function getLastVisitDate({ lastVisitAt, lastVisit }: Machine): LocalDate | null {
+  return lastVisitAt === null ? null : toLocalDate(lastVisitAt, lastVisit?.utcOffsetMinutes ?? 0);
+}
+
+export function getLastVisitEpochDay({ lastVisitAt, lastVisit }: Machine): number | null {
+  return lastVisitAt === null ? null : getEpochDay(lastVisitAt, lastVisit?.utcOffsetMinutes ?? 0);
 }

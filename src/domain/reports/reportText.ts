@@ -1,6 +1,8 @@
 import { formatNumber, formatQuantity } from '../common/numberFormat';
-import { formatDuration, formatTime } from '../time/timeFormat';
+import { getVisitDate, type LocalDate } from '../time/localTime';
+import { formatDuration, formatRecentDate, formatTime } from '../time/timeFormat';
 import type { DeliveryLine, ReportContent } from './report';
+import { isEffectiveReport, type ReportRow } from './reportSummary';
 
 /** Formats `unitsSold`, or the reason why the reading has no difference. */
 export function formatUnitsSold(
@@ -15,6 +17,13 @@ export function formatUnitsSold(
   return reading.counterPrev === null ? 'first reading' : 'runs backwards';
 }
 
+/** Formats the figure that totals use. */
+export function formatEffectiveUnitsSold(row: ReportRow): string {
+  return isEffectiveReport(row)
+    ? formatUnitsSold({ ...row, unitsSold: row.effectiveUnitsSold })
+    : '–';
+}
+
 /** "10:28–10:52 · 24 min" */
 export function formatVisitTime(
   report: Pick<ReportContent, 'startAt' | 'endAt' | 'minutes' | 'utcOffsetMinutes'>,
@@ -22,6 +31,16 @@ export function formatVisitTime(
   const startTime = formatTime(report.startAt, report.utcOffsetMinutes);
   const endTime = formatTime(report.endAt, report.utcOffsetMinutes);
   return `${startTime}–${endTime} · ${formatDuration(report.minutes)}`;
+}
+
+/** "10:52" for a visit today; otherwise "7 Jan, 10:52". */
+export function formatVisitStart(
+  report: Pick<ReportContent, 'startAt' | 'utcOffsetMinutes'>,
+  today: LocalDate,
+): string {
+  const date = getVisitDate(report);
+  const time = formatTime(report.startAt, report.utcOffsetMinutes);
+  return date === today ? time : `${formatRecentDate(date, today)}, ${time}`;
 }
 
 /** "OK" or "Fault: tube flickers" */

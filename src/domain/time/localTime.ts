@@ -29,13 +29,26 @@ export function getVisitDate(report: { startAt: number; utcOffsetMinutes: number
   return toLocalDate(report.startAt, report.utcOffsetMinutes);
 }
 
+export function getVisitEpochDay(report: { startAt: number; utcOffsetMinutes: number }): number {
+  return getEpochDay(report.startAt, report.utcOffsetMinutes);
+}
+
+export function toEpochDay(date: LocalDate): number {
+  return getStartOfDay(date, 0) / DAY_MS;
+}
+
+/** Returns the wall-clock Date at which `date` begins. */
+export function toMidnightDate(date: LocalDate): Date {
+  return new Date(getStartOfDay(date, 0));
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(getStartOfDay(date, 0) + dayCount * DAY_MS, 0);
 }
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (getStartOfDay(endDate, 0) - getStartOfDay(startDate, 0)) / DAY_MS;
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */

@@ -35,7 +35,7 @@ export interface Period extends DateRange {
 
 const dateRangeSchema = z
   .object({ from: z.iso.date(), to: z.iso.date() })
-  .refine(range => range.from <= range.to);
+  .refine(({ from, to }) => from >= '2000' && from <= to && to < '2100');
 
 export function getPresetRange(preset: PeriodPreset, today: LocalDate): DateRange {
   switch (preset) {
@@ -85,4 +85,13 @@ export function isDateInRange(date: LocalDate, { from, to }: DateRange): boolean
 /** "10 Dec 2026 – 8 Jan 2027" */
 export function formatDateRange({ from, to }: DateRange): string {
   return from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+}
+
+/** "2026-12-10_2027-01-08", for file names. */
+export function formatRangeForFileName({ from, to }: DateRange): string {
+  return `${from}_${to}`;
+}
+
+export function toPeriodSelection({ preset, from, to }: Period): PeriodSelection {
+  return preset ? { period: preset } : { from, to };
 }

@@ -1,5 +1,11 @@
 import { formatNumber } from '../common/numberFormat';
-import { getWeekdayIndex, toLocalDate, toWallClockDate, type LocalDate } from './localTime';
+import {
+  countDaysBetween,
+  getWeekdayIndex,
+  toLocalDate,
+  toWallClockDate,
+  type LocalDate,
+} from './localTime';
 
 const WEEKDAY_NAMES = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
 const MONTH_NAMES =
@@ -23,6 +29,11 @@ export function formatShortDate(date: LocalDate): string {
 /** "8 Jan 2027" */
 export function formatDate(date: LocalDate): string {
   return `${formatShortDate(date)} ${date.slice(0, 4)}`;
+}
+
+/** Omits the year within half a year of `today`, where it is obvious. */
+export function formatRecentDate(date: LocalDate, today: LocalDate): string {
+  return Math.abs(countDaysBetween(date, today)) < 183 ? formatShortDate(date) : formatDate(date);
 }
 
 /** "Friday, 8 January" */
