@@ -24,15 +24,32 @@ export type TechnicianTabParams = {
   Home: { finishedReportId?: string } | undefined;
   Due: undefined;
   MyReports: PeriodSelection | undefined;
-  AccountTab: undefined;
+  Account: undefined;
 };
 
+/** Every sidebar destination is a tab. On a phone, the Menu tab opens those without a tab button. */
 export type OfficeTabParams = {
   Overview: undefined;
   Reports: ReportListParams | undefined;
+  Attention: { view?: 'items' | 'audit' } | undefined;
+  Planning: undefined;
   Analysis: (PeriodSelection & { view?: 'technicians' | 'machines' }) | undefined;
+  /** `until` is the last visit date to bill. The period and `search` select past statements. */
+  Billing:
+    | (PeriodSelection & { until?: LocalDate; search?: string; view?: 'unbilled' | 'statements' })
+    | undefined;
+  Hours: (PeriodSelection & { userId?: string; view?: 'days' | 'months' }) | undefined;
+  Customers: undefined;
+  Machines: undefined;
+  Articles: undefined;
+  ActivityTypes: undefined;
+  Users: undefined;
+  Settings: undefined;
+  Account: undefined;
   Menu: undefined;
 };
+
+export type OfficeTabName = keyof OfficeTabParams;
 
 export type StackParams = {
   SignIn: undefined;
@@ -41,39 +58,27 @@ export type StackParams = {
   ReportDetail: { reportId: string };
 
   TechnicianTabs: NavigatorScreenParams<TechnicianTabParams> | undefined;
-  /** With `qrCode`, the chosen customer continues to RegisterMachine instead of ScanMachine. */
+  /** `qrCode` is a code that was scanned before the customer was chosen. */
   CustomerPicker: { qrCode?: string } | undefined;
-  AddCustomer: { name?: string; qrCode?: string } | undefined;
-  ScanMachine: { customerId?: string } | undefined;
+  NewCustomer: { name?: string; qrCode?: string } | undefined;
+  ScanMachine: { customerId?: string; qrCode?: string } | undefined;
   RegisterMachine: { qrCode: string; customerId: string };
   ReportForm: { draftId: string };
   Signatures: { draftId: string };
   Outbox: undefined;
 
   OfficeTabs: NavigatorScreenParams<OfficeTabParams> | undefined;
-  Account: undefined;
   TechnicianAnalysis: PeriodSelection & { userId: string };
-  Attention: { view?: 'items' | 'audit' } | undefined;
-  Planning: undefined;
-  Hours: (PeriodSelection & { userId?: string }) | undefined;
-  Billing: { to?: LocalDate; view?: 'unbilled' | 'statements' } | undefined;
   StatementPreview: { customerId: string; to?: LocalDate; reportId?: string };
   Statement: { statementId: string };
-  Customers: undefined;
   Customer: { customerId: string };
   CustomerForm: { customerId?: string } | undefined;
-  Machines: undefined;
   Machine: PeriodSelection & { machineId: string };
   MachineForm: { machineId?: string; customerId?: string } | undefined;
-  Labels: { machineId?: string; customerId?: string } | undefined;
-  Articles: undefined;
   ArticleForm: { articleId?: string } | undefined;
-  ActivityTypes: undefined;
   ActivityTypeForm: { activityTypeId?: string } | undefined;
-  Import: { entityType?: EntityType } | undefined;
-  Users: undefined;
+  Import: { entityType: EntityType };
   UserForm: { userId?: string } | undefined;
-  Settings: undefined;
 };
 
 type AllRouteParams = StackParams & TechnicianTabParams & OfficeTabParams;
@@ -86,4 +91,14 @@ export interface ScreenProps<RouteName extends keyof AllRouteParams> {
 /** Stack actions from a tab screen propagate to the stack that contains the tabs. */
 export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
+}
+
+export function useOfficeTabNavigation() {
+  const navigation = useStackNavigation();
+  return function openOfficeTab<Name extends OfficeTabName>(
+    screen: Name,
+    params?: OfficeTabParams[Name],
+  ) {
+    navigation.navigate('OfficeTabs', { screen, params } as NavigatorScreenParams<OfficeTabParams>);
+  };
 }

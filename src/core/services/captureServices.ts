@@ -1,4 +1,7 @@
 import type { ComponentType, Ref } from 'react';
+import type { Signature } from '../../domain/drafts/signatures';
+
+export type { Signature };
 
 /** A camera preview that fills its parent. */
 export interface CameraPreviewProps {
@@ -21,11 +24,6 @@ export interface PhotoCameraHandle {
 
 export interface PhotoCameraProps extends CameraPreviewProps {
   ref: Ref<PhotoCameraHandle>;
-}
-
-export interface Signature {
-  strokes: { x: number; y: number }[][];
-  pngBase64: string;
 }
 
 export interface SignaturePadHandle {

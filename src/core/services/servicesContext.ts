@@ -1,5 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { AppServices } from './appServices';
+import type { CaptureServices } from './captureServices';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
@@ -14,4 +15,12 @@ export function useServices(): AppServices {
 export function useIsOnline(): boolean {
   const { networkStatus } = useServices();
   return useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
+}
+
+export function useCaptureServices(): CaptureServices {
+  const { capture } = useServices();
+  if (!capture) {
+    throw new Error('services.capture is null, so this entry point cannot create reports');
+  }
+  return capture;
 }
