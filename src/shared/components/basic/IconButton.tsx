@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { cornerRadius, TOUCH_TARGET_SIZE, type ColorName } from '../../design/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends Pick<TouchableProps, 'style' | 'disabled'> {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  onPress(): void;
+}
+
+export function IconButton({ icon, label, color, style, disabled, onPress }: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, disabled && styles.disabled, style]}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: cornerRadius.pill,
+  },
+  disabled: { opacity: 0.35 },
+});
