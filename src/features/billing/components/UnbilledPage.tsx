@@ -1,0 +1,117 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useStackNavigation, type ScreenProps } from '../../../core/navigation/routes';
+import {
+  formatStatementTotals,
+  listBillableContents,
+} from '../../../domain/billing/statementTotals';
+import { formatCount } from '../../../domain/common/numberFormat';
+import { formatDate } from '../../../domain/time/timeFormat';
+import { Button } from '../../../shared/components/basic/Button';
+import { Chip } from '../../../shared/components/inputs/Chip';
+import { Page, PageToolbar, ToolbarChips } from '../../../shared/components/layout/Page';
+import { DataTable } from '../../../shared/components/lists/DataTable';
+import { SortChip } from '../../../shared/components/lists/SortChip';
+import { useSortedTable } from '../../../shared/components/lists/useSortedTable';
+import { SingleDatePicker } from '../../../shared/components/overlays/DatePickers';
+import { MessagePanel } from '../../../shared/components/states/MessagePanel';
+import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
+import { useWindowSize } from '../../../shared/design/windowSize';
+import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
+import { useBillingDate } from '../data/useBillingDate';
+import { useBillingPreviews } from '../data/useBillingPreviews';
+import { useStatementCreation } from '../data/useStatementCreation';
+import { describeUnbilledCustomer, UNBILLED_COLUMNS } from './billingColumns';
+
+export type BillingPageProps = ScreenProps<'Billing'> & { viewControl: ReactNode };
+
+export function UnbilledPage({ route, navigation: { setParams }, viewControl }: BillingPageProps) {
+  const navigation = useStackNavigation();
+  const showSnackbar = useSnackbar();
+  const { isWide } = useWindowSize();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const to = useBillingDate(route.params?.until);
+  const { previews, ...query } = useBillingPreviews({ to });
+
+  const customers = useMemo(
+    () =>
+      previews?.map(({ content, unpricedReports }) => ({
+        ...content,
+        id: `${content.customerId}/${content.currency}`,
+        unpricedReportCount: unpricedReports.length,
+      })),
+    [previews],
+  );
+  const table = useSortedTable(customers, UNBILLED_COLUMNS);
+  const contents = listBillableContents(previews ?? []);
+  const creation = useStatementCreation({ to }, contents, statementIds => {
+    showSnackbar(`${formatCount(statementIds.length, 'statement')} created`);
+    setParams({ view: 'statements', period: 'today', from: undefined, to: undefined });
+  });
+  const createButton = (contents.length > 0 || creation.isRunning) && (
+    <Button
+      isExpanded={!isWide}
+      icon="receipt-text-plus-outline"
+      label="Bill all"
+      isBusy={creation.isRunning}
+      onPress={creation.runAction}
+    />
+  );
+
+  return (
+    <Page
+      level="section"
+      title="Billing"
+      subtitle={
+        contents.length > 0
+          ? `${formatStatementTotals(contents)} for ${formatCount(contents.length, 'customer')}`
+          : ' '
+      }
+      actions={isWide && createButton}
+      footer={!isWide && createButton}
+    >
+      <PageToolbar>
+        {viewControl}
+        <ToolbarChips>
+          <Chip
+            isSelected
+            icon="calendar-outline"
+            trailingIcon="chevron-down"
+            label={`Visits up to ${formatDate(to)}`}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+          <SortChip table={table} />
+        </ToolbarChips>
+      </PageToolbar>
+      {previews ? (
+        <DataTable
+          table={table}
+          describeItem={describeUnbilledCustomer}
+          onItemPress={({ customerId }) =>
+            navigation.navigate('StatementPreview', { customerId, to })
+          }
+          emptyContent={
+            <MessagePanel
+              icon="receipt-text-check-outline"
+              tone="success"
+              title="Nothing to bill"
+              message="Signed reports appear here until they are on a statement."
+            />
+          }
+        />
+      ) : (
+        <PageQueryFallback query={query} />
+      )}
+      {isCalendarOpen && (
+        <SingleDatePicker
+          title="Bill visits up to"
+          value={to}
+          onClose={() => setIsCalendarOpen(false)}
+          onSelect={until => {
+            setIsCalendarOpen(false);
+            setParams({ until });
+          }}
+        />
+      )}
+    </Page>
+  );
+}

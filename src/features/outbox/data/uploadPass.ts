@@ -1,0 +1,94 @@
+import { awaitWithTimeout } from '../../../core/errors/timeout';
+import { getErrorCode, isPermissionError, UserFacingError } from '../../../core/errors/userMessage';
+import { SERVER_TIMEOUT_MS } from '../../../core/firebase/serverDocuments';
+import type { UserThunk } from '../../../core/store/userStore';
+import { createServerRecord, reassignServerMachine } from '../../masterData/data/serverWrites';
+import { dequeueItem } from './outboxActions';
+import { setFailure } from './outboxSlice';
+import type { OutboxItem, OutboxPayload } from './outboxStorage';
+import { uploadReport } from './uploadReport';
+
+const REFUSAL_CODES = ['invalid-argument', 'functions/invalid-argument', 'functions/not-found'];
+
+function isRefusal(error: unknown): boolean {
+  return (
+    isPermissionError(error) ||
+    error instanceof UserFacingError ||
+    REFUSAL_CODES.includes(getErrorCode(error))
+  );
+}
+
+/** The item that creates a customer or machine has that record's id. */
+function listDependencyIds(payload: OutboxPayload): string[] {
+  switch (payload.kind) {
+    case 'customer':
+      return [];
+    case 'machine':
+      return [payload.machine.customerId];
+    case 'reassignment':
+      return [payload.request.customerId, payload.request.machineId];
+    case 'report':
+      return [payload.report.customerId, payload.report.machineId];
+  }
+}
+
+function uploadPayload(payload: OutboxPayload, assertActive: () => void): UserThunk {
+  switch (payload.kind) {
+    case 'customer':
+      return createServerRecord('customers', payload.customer);
+    case 'machine':
+      return createServerRecord('machines', payload.machine);
+    case 'reassignment':
+      return reassignServerMachine(payload.request);
+    case 'report':
+      return uploadReport(payload.report, assertActive);
+  }
+}
+
+function uploadItem(item: OutboxItem, signal: AbortSignal): UserThunk {
+  return async (dispatch, _getState, { services, owner }) => {
+    const { auth } = services.firebase;
+
+    function assertActive() {
+      if (signal.aborted || auth.currentUser?.uid !== owner.userId) {
+        throw new Error(`The upload pass of userId ${owner.userId} has ended`);
+      }
+    }
+
+    await awaitWithTimeout(auth.authStateReady(), SERVER_TIMEOUT_MS);
+    assertActive();
+    await dispatch(uploadPayload(item.payload, assertActive));
+    await dispatch(dequeueItem(item.id));
+  };
+}
+
+/** Attempts each of `items` once, in order. Resolves false when a transient failure held one back. */
+export function runUploadPass(
+  items: OutboxItem[],
+  signal: AbortSignal,
+): UserThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services }) => {
+    const heldItemIds = new Set<string>();
+    for (const item of items) {
+      if (listDependencyIds(item.payload).some(id => heldItemIds.has(id))) {
+        heldItemIds.add(item.id);
+        continue;
+      }
+      try {
+        await dispatch(uploadItem(item, signal));
+      } catch (error) {
+        // Without a connection the items are pending, not failed.
+        if (signal.aborted || !services.networkStatus.isOnline()) {
+          return false;
+        }
+        const failure = isRefusal(error) ? 'refused' : 'unreachable';
+        dispatch(setFailure({ itemId: item.id, failure }));
+        // A refused dependency holds nothing back: it would strand a signed report.
+        if (failure === 'unreachable') {
+          heldItemIds.add(item.id);
+        }
+      }
+    }
+    return heldItemIds.size === 0;
+  };
+}

@@ -1,0 +1,118 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useStackNavigation, type ScreenProps } from '../../../core/navigation/routes';
+import { useToday } from '../../../core/services/clockHooks';
+import { calculateTotals } from '../../../domain/analysis/reportTotals';
+import { formatCount, formatNumber } from '../../../domain/common/numberFormat';
+import { joinNonEmpty } from '../../../domain/common/text';
+import {
+  filterReportRows,
+  getReportSearchText,
+  sortNewestFirst,
+} from '../../../domain/reports/reportFilter';
+import type { ReportRow } from '../../../domain/reports/reportSummary';
+import { formatRangeForFileName } from '../../../domain/time/period';
+import { formatDuration } from '../../../domain/time/timeFormat';
+import { Page } from '../../../shared/components/layout/Page';
+import { DataTable } from '../../../shared/components/lists/DataTable';
+import { SortChip } from '../../../shared/components/lists/SortChip';
+import { sortByColumn } from '../../../shared/components/lists/tableColumns';
+import type { SortedTable } from '../../../shared/components/lists/useSortedTable';
+import { NoMatchPanel } from '../../../shared/components/states/MessagePanel';
+import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
+import { ExportButtons } from '../../../shared/export/ExportButtons';
+import { usePeriod } from '../../../shared/hooks/usePeriod';
+import { useSearchResults } from '../../../shared/hooks/useSearchResults';
+import { EmptyPeriodPanel } from '../components/EmptyPeriodPanel';
+import { describeReportRow, REPORT_COLUMNS } from '../components/reportColumns';
+import { ReportFilterBar } from '../components/ReportFilterBar';
+import { useReportExport } from '../data/useReportExport';
+import { useReportRows } from '../data/useReportRows';
+
+const NO_FILTERS = {
+  userId: undefined,
+  customerId: undefined,
+  machineId: undefined,
+  activityId: undefined,
+  search: undefined,
+};
+
+function formatTotals(rows: readonly ReportRow[]): string {
+  const { visitCount, minutes, unitsSold } = calculateTotals(rows);
+  const uncountedCount = rows.length - visitCount;
+  return joinNonEmpty([
+    formatCount(visitCount, 'report'),
+    formatDuration(minutes),
+    `${formatCount(unitsSold, 'unit')} sold`,
+    uncountedCount > 0 ? `${formatNumber(uncountedCount)} not counted` : null,
+  ]);
+}
+
+export function ReportListScreen({
+  route: { params = {} },
+  navigation: { setParams },
+}: ScreenProps<'Reports'>) {
+  const { userId, customerId, machineId, activityId, sort = 'date', direction = 'desc' } = params;
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const period = usePeriod(params);
+  const query = useReportRows(period);
+  const buildExportTables = useReportExport();
+
+  const periodRows = useMemo(() => sortNewestFirst(query.rows ?? []), [query.rows]);
+  const foundRows = useSearchResults(
+    periodRows,
+    getReportSearchText,
+    useDeferredValue(params.search ?? ''),
+  );
+  const rows = useMemo(
+    () => filterReportRows(foundRows, { userId, customerId, machineId, activityId }),
+    [foundRows, userId, customerId, machineId, activityId],
+  );
+  const totalsText = useMemo(() => formatTotals(rows), [rows]);
+  const table: SortedTable<ReportRow> = {
+    items: useMemo(
+      () => sortByColumn(rows, REPORT_COLUMNS, { key: sort, direction }),
+      [rows, sort, direction],
+    ),
+    columns: REPORT_COLUMNS,
+    sortOrder: { key: sort, direction },
+    onSortChange: order => setParams({ sort: order.key, direction: order.direction }),
+  };
+
+  return (
+    <Page
+      level="tab"
+      title="Reports"
+      subtitle={query.rows ? totalsText : ' '}
+      actions={
+        <ExportButtons
+          isPrimary
+          baseName={`reports-${formatRangeForFileName(period)}`}
+          isDisabled={rows.length === 0}
+          buildTables={task => buildExportTables(table.items, task)}
+        />
+      }
+    >
+      <ReportFilterBar params={params} period={period} onChange={setParams}>
+        <SortChip table={table} />
+      </ReportFilterBar>
+      {query.rows ? (
+        <DataTable
+          table={table}
+          scrollResetKey={JSON.stringify(params)}
+          describeItem={row => describeReportRow(row, today)}
+          onItemPress={row => navigation.navigate('ReportDetail', { reportId: row.id })}
+          emptyContent={
+            periodRows.length > 0 ? (
+              <NoMatchPanel onClear={() => setParams(NO_FILTERS)} />
+            ) : (
+              <EmptyPeriodPanel period={period} onChange={setParams} />
+            )
+          }
+        />
+      ) : (
+        <PageQueryFallback query={query} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,102 @@
+import { useId, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { AppText } from '../../../shared/components/basic/AppText';
+import { Logo } from '../../../shared/components/basic/Logo';
+import { Column, Row } from '../../../shared/components/layout/Flex';
+import { createStyleHook, usePalette } from '../../../shared/design/palette';
+import { cornerRadius, FLOATING_SHADOW, spacing } from '../../../shared/design/tokens';
+import { useWindowSize } from '../../../shared/design/windowSize';
+
+/** Runs from the page colour behind the headline to espresso behind the card. */
+function BackgroundGradient({ isHorizontal }: { isHorizontal: boolean }) {
+  const palette = usePalette();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient
+            id={gradientId}
+            x1={0}
+            y1={0}
+            x2={isHorizontal ? 1 : 0}
+            y2={isHorizontal ? 0 : 1}
+          >
+            <Stop offset={isHorizontal ? 0.45 : 0.3} stopColor={palette.page} />
+            <Stop offset={0.72} stopColor={palette.gradientMiddle} />
+            <Stop offset={1} stopColor={palette.ink} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+function PhoneHeadline() {
+  return (
+    <Column gap="sm" align="center">
+      <Logo size={64} />
+      <AppText variant="figure">Brewslip</AppText>
+      <AppText align="center">Service reports, signed on site</AppText>
+    </Column>
+  );
+}
+
+function WideHeadline() {
+  const styles = useStyles();
+  const { isDesktop } = useWindowSize();
+  return (
+    <Column gap="xl" style={styles.wideHeadline}>
+      <Row gap="md">
+        <Logo size={48} />
+        <AppText variant="pageTitle">Brewslip</AppText>
+      </Row>
+      <AppText variant={isDesktop ? 'display' : 'figure'}>Service reports, signed on site.</AppText>
+      <AppText>Every visit arrives sealed and verified, ready to analyse, plan and bill.</AppText>
+    </Column>
+  );
+}
+
+/** The frame of the screens that appear before the app can be used. */
+export function AuthLayout({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { isWide } = useWindowSize();
+  const paddingBottom = spacing.xxl + useSafeAreaInsets().bottom;
+  return (
+    <Column flex={1} role="main">
+      <BackgroundGradient isHorizontal={isWide} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.wideContent, { paddingBottom }]}
+      >
+        {isWide ? <WideHeadline /> : <PhoneHeadline />}
+        <Column gap="lg" style={styles.card}>
+          {children}
+        </Column>
+      </ScrollView>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    padding: spacing.xl,
+  },
+  wideContent: { flexDirection: 'row', justifyContent: 'space-around' },
+  wideHeadline: { flex: 1, maxWidth: 440 },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    padding: spacing.xl,
+    backgroundColor: palette.card,
+    borderRadius: cornerRadius.dialog,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));
