@@ -3,6 +3,7 @@ import {
   collection,
   deleteDoc,
   doc,
+  documentId,
   getDocFromServer,
   getDocsFromServer,
   query,
@@ -207,6 +208,18 @@ it.each([...AUTHORED_COLLECTIONS, ...OFFICE_COLLECTIONS])(
   '%s of the whole company are listed by managers only',
   async collectionName => {
     expect(await listAllowedActors(actor => queryCompany(actor, collectionName))).toEqual(MANAGERS);
+  },
+);
+
+it.each(['reports', 'billingStatements'])(
+  '%s are queried by id by managers only',
+  async collectionName => {
+    const queryById = async (actor: Actor) => {
+      const { id } = await seedDocument(actor, collectionName, 'colleague');
+      return queryCompany(actor, collectionName, where(documentId(), 'in', [id]));
+    };
+
+    expect(await listAllowedActors(queryById)).toEqual(MANAGERS);
   },
 );
 

@@ -14,13 +14,13 @@ interface CounterResult {
 
 const UNCOUNTED_RESULT: CounterResult = { unitsSold: null, flag: null };
 
-/** Within one machine, the versions of one visit share this key. Only the author can correct. */
-export function getVisitKey({ id, originalReportId, userId }: ReportRow): string {
-  return `${userId}/${originalReportId ?? id}`;
+/** The versions of one visit share this key, so they group only within one author and machine. */
+export function getVisitKey({ id, originalReportId, userId, machineId }: ReportRow): string {
+  return `${userId}/${machineId}/${originalReportId ?? id}`;
 }
 
 /** A voided correction still supersedes: voiding cancels the visit, not only its last version. */
-function markSupersededVersions(summaries: readonly ReportSummary[]): ReportSummary[] {
+export function markSupersededVersions<Row extends ReportRow>(summaries: readonly Row[]): Row[] {
   const ascendingVersions = summaries
     .filter(summary => summary.verificationStatus !== 'mismatch')
     .sort(
