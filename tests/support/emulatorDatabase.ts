@@ -5,7 +5,6 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
-  getFirestore,
   query,
   setDoc,
   updateDoc,
@@ -13,11 +12,12 @@ import {
 } from 'firebase/firestore';
 import { EMULATOR_HOST, TEST_SUITE } from '../../dev/emulatorSuites';
 import { decodeSnapshot, toDocumentData } from '../../src/core/firebase/documentData';
+import { createFirestore } from '../../src/core/firebase/initializeFirebase';
 
 const app = initializeApp({ projectId: TEST_SUITE.projectId }, 'owner');
 
 /** The emulator's "owner" token bypasses the security rules. */
-export const ownerFirestore = getFirestore(app);
+export const ownerFirestore = createFirestore(app);
 connectFirestoreEmulator(ownerFirestore, EMULATOR_HOST, TEST_SUITE.ports.firestore, {
   mockUserToken: 'owner',
 });

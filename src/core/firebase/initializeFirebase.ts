@@ -1,10 +1,22 @@
-import { initializeApp } from 'firebase/app';
+import { initializeApp, type FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion';
 import type { FirebaseServices } from '../services/appServices';
 import type { FirebaseSettings } from './firebaseSettings';
+
+/** The app has its own caches, so Firestore releases a document when no listener needs it. */
+export function createFirestore(app: FirebaseApp): Firestore {
+  return initializeFirestore(app, {
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
+}
 
 export function initializeFirebase(
   settings: FirebaseSettings,
@@ -14,7 +26,7 @@ export function initializeFirebase(
   const app = initializeApp(settings.options, appName);
   const services = {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
   settings.configureServices?.(services);

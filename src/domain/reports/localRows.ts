@@ -1,9 +1,5 @@
-import { reconcileSummaries } from '../summaries/reconcileSummaries';
+import { markSupersededVersions } from '../summaries/reconcileSummaries';
 import type { ReportRow } from './reportSummary';
-
-//TEMP
-export const markSupersededVersions = (rows: ReportRow[]): ReportRow[] => reconcileSummaries(rows.map(row => ({...row, powerNote: null, lightingNote: null, customerSignerName: '', missingFilePaths: [], resolvedFlags: [], voidReason: null}))).map((s, i) => ({...rows[i], supersededByReportId: s.supersededByReportId}));
-//ENDTEMP
 
 /** Adds the rows that only this phone has. A correction that is still pending replaces its original. */
 export function mergeLocalRows(

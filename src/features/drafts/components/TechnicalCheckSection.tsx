@@ -60,5 +60,5 @@ export function TechnicalCheckSection({ form }: { form: DraftForm }) {
 }
 
 const styles = StyleSheet.create({
-  result: { minWidth: 168 },
+  result: { width: 168 },
 });

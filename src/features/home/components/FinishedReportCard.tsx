@@ -43,7 +43,7 @@ export function FinishedReportCard({ report, onDismiss }: { report: Report; onDi
       {customer && nextMachine && report.originalReportId === null && (
         <ListRow
           title="Next machine here"
-          subtitle={joinNonEmpty([nextMachine.model, nextMachine.qrCode, nextMachine.location])}
+          subtitle={joinNonEmpty([nextMachine.qrCode, nextMachine.location ?? nextMachine.model])}
           action={
             <Button
               label="Start"

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { UserState } from '../../../core/store/userStore';
 import { toReportRow } from '../../../domain/summaries/createReportSummary';
-import { markSupersededVersions } from '../../../domain/reports/localRows';
+import { markSupersededVersions } from '../../../domain/summaries/reconcileSummaries';
 import { listReports } from './outboxStorage';
 
 export const selectOutboxItems = (state: UserState) => state.outbox.items;

@@ -20,9 +20,10 @@ import { useReportRecord, type ReportRecord } from '../data/useReportRecord';
 
 function ReportPage({ record }: { record: ReportRecord }) {
   const { row, report, summary } = record;
-  const { isWide } = useWindowSize();
+  const { isWide, isDesktop } = useWindowSize();
   const isManager = useProfile().user.role === 'manager';
   const canCorrect = useServices().capture !== null && !isManager && isEffectiveReport(row);
+  const officeActions = isManager && summary && <OfficeActions summary={summary} />;
   const buttons = report && (
     <>
       {canCorrect && <CorrectReportButton report={report} />}
@@ -54,11 +55,12 @@ function ReportPage({ record }: { record: ReportRecord }) {
                   message="The content of this report is malformed and can’t be shown."
                 />
               )}
-              {isManager && summary && <OfficeActions summary={summary} />}
+              {isDesktop && officeActions}
             </>
           }
           right={report && <ReportEvidence report={report} />}
         />
+        {!isDesktop && officeActions}
       </PageScrollView>
     </Page>
   );

@@ -29,6 +29,7 @@ function LastVisitPanel({ machine }: { machine: Machine }) {
   const lastVisitDate = getLastVisitDate(machine);
   return (
     <InsetPanel>
+      <KeyValueRow label="Location" value={machine.location} />
       <KeyValueRow
         label="Last visit"
         value={
@@ -119,7 +120,7 @@ export function FoundMachinePanel({ machine, chosenCustomer }: FoundMachineProps
         <ListRowContent
           icon="coffee-maker-outline"
           title={machine.model ?? machine.qrCode}
-          subtitle={joinNonEmpty([machine.qrCode, ownerName, machine.location])}
+          subtitle={joinNonEmpty([machine.qrCode, ownerName])}
           trailing={machine.active && <StatusPill tone="success" icon="check" label="Found" />}
         />
       </Row>

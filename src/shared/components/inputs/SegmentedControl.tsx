@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | boolean>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const palette = usePalette();
-  const minHeight = useWindowSize().controlHeight;
+  const { controlHeight: minHeight, isWide } = useWindowSize();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, { minHeight }, style]}>
       {segments.map(segment => {
@@ -43,7 +43,11 @@ export function SegmentedControl<Value extends string | boolean>({
             role="radio"
             aria-checked={isSelected}
             aria-label={`${label}: ${segment.label}`}
-            style={[styles.segment, isSelected && { backgroundColor: palette[fill] }]}
+            style={[
+              styles.segment,
+              !isWide && styles.equalSegment,
+              isSelected && { backgroundColor: palette[fill] },
+            ]}
             onPress={() => onChange(segment.value)}
           >
             {isSelected && segment.icon && <Icon name={segment.icon} size={18} color={color} />}
@@ -67,13 +71,11 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: cornerRadius.button,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: 80,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
+  equalSegment: { flex: 1, paddingHorizontal: spacing.xs },
 }));

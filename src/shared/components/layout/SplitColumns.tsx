@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useWindowSize } from '../../design/windowSize';
-import { Column, Row } from './Flex';
+import { Column } from './Flex';
 
 interface SplitColumnsProps {
   left: ReactNode;
@@ -11,22 +12,19 @@ interface SplitColumnsProps {
 
 /** Two columns on a desktop; otherwise `left` above `right`. */
 export function SplitColumns({ left, right, ratio = 1 }: SplitColumnsProps) {
-  if (!useWindowSize().isDesktop) {
-    return (
-      <Column gap="lg">
-        {left}
-        {right}
-      </Column>
-    );
-  }
+  const { isDesktop } = useWindowSize();
   return (
-    <Row gap="lg" align="stretch">
-      <Column gap="lg" flex={ratio}>
+    <Column gap="lg" style={isDesktop && styles.sideBySide}>
+      <Column gap="lg" flex={isDesktop ? ratio : undefined}>
         {left}
       </Column>
-      <Column gap="lg" flex={1}>
+      <Column gap="lg" flex={isDesktop ? 1 : undefined}>
         {right}
       </Column>
-    </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+});
