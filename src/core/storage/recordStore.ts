@@ -30,7 +30,10 @@ const MAX_KEYS_PER_READ = 500;
 const pendingWrites = new WeakMap<KeyValueStorage, Promise<unknown>>();
 
 /** Native storage runs calls concurrently, so a late save could otherwise undo a removal. */
-export function enqueueWrite(storage: KeyValueStorage, write: () => Promise<void>): Promise<void> {
+export function enqueueWrite<Result>(
+  storage: KeyValueStorage,
+  write: () => Promise<Result>,
+): Promise<Result> {
   const result = (pendingWrites.get(storage) ?? Promise.resolve()).then(write, write);
   pendingWrites.set(storage, result);
   return result;
@@ -51,6 +54,15 @@ export function createRecordStore<StoredRecord extends { id: string }>(
   keyPrefix: string,
   schema: z.ZodType<StoredRecord>,
 ) {
+  async function readRecord(id: string): Promise<StoredRecord | null> {
+    return parseStoredValue(await storage.getItem(keyPrefix + id), schema);
+  }
+
+  function writeRecords(records: StoredRecord[]): Promise<void> {
+    const entries = records.map(record => [keyPrefix + record.id, JSON.stringify(record)]);
+    return storage.setMany(Object.fromEntries(entries));
+  }
+
   return {
     /** An unreadable record is counted and left in storage, where a later release may read it. */
     async loadRecords(): Promise<{ records: StoredRecord[]; unreadableCount: number }> {
@@ -63,10 +75,33 @@ export function createRecordStore<StoredRecord extends { id: string }>(
       return { records, unreadableCount: keys.length - records.length };
     },
 
+    /** Also true for an unreadable record. */
+    async hasRecord(id: string): Promise<boolean> {
+      return (await storage.getAllKeys()).includes(keyPrefix + id);
+    },
+
+    /** Writes `record` unless one with its id exists, and returns the stored one. */
+    insertRecord(record: StoredRecord): Promise<StoredRecord> {
+      return enqueueWrite(storage, async () => {
+        const existingRecord = await readRecord(record.id);
+        if (existingRecord) {
+          return existingRecord;
+        }
+        try {
+          await writeRecords([record]);
+        } catch (error) {
+          // A write can report a failure after its commit.
+          if (!(await readRecord(record.id))) {
+            throw error;
+          }
+        }
+        return record;
+      });
+    },
+
     /** Writes all of `records` or none. */
     saveRecords(...records: StoredRecord[]): Promise<void> {
-      const entries = records.map(record => [keyPrefix + record.id, JSON.stringify(record)]);
-      return enqueueWrite(storage, () => storage.setMany(Object.fromEntries(entries)));
+      return enqueueWrite(storage, () => writeRecords(records));
     },
 
     removeRecord(id: string): Promise<void> {

@@ -19,6 +19,7 @@ import { getReportDirectory } from '../../../domain/reports/mediaPaths';
 import type { Report } from '../../../domain/reports/report';
 import { getReportNumber } from '../../../domain/reports/reportNumber';
 import { selectLocalReportsById } from '../../outbox/data/outboxSelectors';
+import { getOutboxStore } from '../../outbox/data/outboxStorage';
 import { removeDraft, selectDrafts, selectDraftsById, setDraft, setDrafts } from './draftsSlice';
 import { attachFile, getDraftStore } from './draftStorage';
 
@@ -122,10 +123,11 @@ export function attachPhoto(draftId: string, sourceUri: string): UserThunk<Promi
 }
 
 export function deleteDraft(draftId: string): UserThunk {
-  return async (dispatch, getState, context) => {
+  return async (dispatch, _getState, context) => {
     await getDraftStore(context).removeRecord(draftId);
     dispatch(removeDraft(draftId));
-    if (!selectLocalReportsById(getState()).has(draftId)) {
+    // A pending report owns the directory, even one that this store has not loaded or cannot read.
+    if (!(await getOutboxStore(context).hasRecord(draftId))) {
       await context.services.localFiles.removePath(
         getReportDirectory({ ...context.owner, id: draftId }),
       );

@@ -1,3 +1,4 @@
+import { logFailure } from '../../../core/errors/logFailure';
 import type { UserThunk } from '../../../core/store/userStore';
 import { getReportDirectory } from '../../../domain/reports/mediaPaths';
 import { DAY_MS } from '../../../domain/time/localTime';
@@ -28,19 +29,19 @@ export function loadStoredOutbox(): UserThunk {
   };
 }
 
-/** Resolves once the item is stored durably. */
+/** Resolves once an item with `id` is stored durably. The first one stays: it may be on the server. */
 export function enqueueItem(id: string, payload: OutboxPayload): UserThunk {
   return async (dispatch, getState, context) => {
     const sequence = (getState().outbox.items.at(-1)?.sequence ?? 0) + 1;
     const item: OutboxItem = { schemaVersion: 1, id, sequence, payload };
-    await getOutboxStore(context).saveRecords(item);
-    dispatch(addItem(item));
+    dispatch(addItem(await getOutboxStore(context).insertRecord(item)));
   };
 }
 
 export function dequeueItem(itemId: string): UserThunk {
   return async (dispatch, _getState, context) => {
-    await getOutboxStore(context).removeRecord(itemId);
+    // If this fails, the next launch repeats the upload, which is idempotent.
+    await getOutboxStore(context).removeRecord(itemId).catch(logFailure('dequeueItem'));
     dispatch(removeItem(itemId));
   };
 }

@@ -1,3 +1,5 @@
+import { waitForPendingWrites } from 'firebase/firestore';
+import { ZodError } from 'zod';
 import { awaitWithTimeout } from '../../../core/errors/timeout';
 import { getErrorCode, isPermissionError, UserFacingError } from '../../../core/errors/userMessage';
 import { SERVER_TIMEOUT_MS } from '../../../core/firebase/serverDocuments';
@@ -10,10 +12,12 @@ import { uploadReport } from './uploadReport';
 
 const REFUSAL_CODES = ['invalid-argument', 'functions/invalid-argument', 'functions/not-found'];
 
+/** True when a repeated attempt would get the same result. */
 function isRefusal(error: unknown): boolean {
   return (
     isPermissionError(error) ||
     error instanceof UserFacingError ||
+    error instanceof ZodError ||
     REFUSAL_CODES.includes(getErrorCode(error))
   );
 }
@@ -47,7 +51,7 @@ function uploadPayload(payload: OutboxPayload, assertActive: () => void): UserTh
 
 function uploadItem(item: OutboxItem, signal: AbortSignal): UserThunk {
   return async (dispatch, _getState, { services, owner }) => {
-    const { auth } = services.firebase;
+    const { auth, firestore } = services.firebase;
 
     function assertActive() {
       if (signal.aborted || auth.currentUser?.uid !== owner.userId) {
@@ -56,6 +60,9 @@ function uploadItem(item: OutboxItem, signal: AbortSignal): UserThunk {
     }
 
     await awaitWithTimeout(auth.authStateReady(), SERVER_TIMEOUT_MS);
+    // Firestore keeps the write of an attempt that timed out. Hours of retries would otherwise
+    // queue hundreds of duplicates, which it sends one by one before any later report.
+    await awaitWithTimeout(waitForPendingWrites(firestore), SERVER_TIMEOUT_MS);
     assertActive();
     await dispatch(uploadPayload(item.payload, assertActive));
     await dispatch(dequeueItem(item.id));
