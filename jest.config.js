@@ -42,7 +42,10 @@ module.exports = {
       },
       transformIgnorePatterns: [`node_modules/(?!(${PHONE_TRANSFORMED_PACKAGES.join('|')})/)`],
       // Firestore's React Native build needs XMLHttpRequest, so tests use its Node build.
-      moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
+      moduleNameMapper: {
+        '^@firebase/firestore$': require.resolve('@firebase/firestore'),
+        '^@firebase/firestore/lite$': require.resolve('@firebase/firestore/lite'),
+      },
     },
   ],
 };

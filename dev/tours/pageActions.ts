@@ -37,13 +37,19 @@ export async function submitSignIn(page: Page, email: string, password: string):
   await clickControl(page, 'Sign in');
 }
 
+export async function waitForPaint(page: Page): Promise<void> {
+  await page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Navigates within the running app, which also works offline. */
 export async function openPath(page: Page, path: string): Promise<void> {
-  await page.evaluate(async url => {
+  await page.evaluate(url => {
     window.history.pushState(null, '', url);
     window.dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise(resolve => setTimeout(resolve, 50));
   }, path);
+  await waitForPaint(page);
 }
 
 export async function scanCode(page: Page, code: string): Promise<void> {

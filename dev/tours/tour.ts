@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import { DEMO_PASSWORD } from '../demo/demoLogins';
-import { submitSignIn } from './pageActions';
+import { submitSignIn, waitForPaint } from './pageActions';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -48,8 +48,9 @@ async function applyVariant(page: Page, { viewport, colorScheme }: SceneVariant)
   await page.mouse.move(0, 0);
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(
-    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  await waitForPaint(page);
+  await page.waitForFunction(() =>
+    document.getAnimations().every(animation => animation.playState !== 'running'),
   );
 }
 

@@ -1,7 +1,6 @@
-import { deleteDoc, doc } from 'firebase/firestore';
 import { calculateContentHash } from '../../src/domain/reports/contentHash';
 import type { Report } from '../../src/domain/reports/report';
-import { ownerFirestore, readDocument } from '../support/emulatorDatabase';
+import { deleteDocument, readDocument } from '../support/emulatorDatabase';
 import {
   createReportDocument,
   submitReport,
@@ -63,7 +62,7 @@ describe('an intact report', () => {
     const report = machine.buildReport();
     await submitReport(fixture.technicianClient, report);
 
-    await deleteDoc(doc(ownerFirestore, 'reports', report.id));
+    await deleteDocument('reports', report.id);
     await createReportDocument(fixture.technicianClient, report);
     // The repeated event writes nothing to wait for, so a later event marks its end.
     await machine.submitVisit();

@@ -45,3 +45,12 @@ export async function createSignedInClient(user: User): Promise<FirebaseServices
   await signInWithEmailAndPassword(client.auth, user.email, TEST_PASSWORD);
   return client;
 }
+
+/** Returns the addresses to which the Auth emulator would have sent a password e-mail. */
+export async function listPasswordEmailRecipients(): Promise<string[]> {
+  const response = await fetch(
+    `${AUTH_EMULATOR_URL}/emulator/v1/projects/${TEST_SUITE.projectId}/oobCodes`,
+  );
+  const { oobCodes } = (await response.json()) as { oobCodes: { email: string }[] };
+  return oobCodes.map(code => code.email);
+}

@@ -1,55 +1,69 @@
-import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeApp } from 'firebase/app';
 import {
   collection,
   connectFirestoreEmulator,
+  deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
+  getFirestore,
   query,
   setDoc,
+  Timestamp,
   updateDoc,
   where,
-} from 'firebase/firestore';
+  type DocumentSnapshot,
+} from 'firebase/firestore/lite';
 import { EMULATOR_HOST, TEST_SUITE } from '../../dev/emulatorSuites';
-import { decodeSnapshot, toDocumentData } from '../../src/core/firebase/documentData';
-import { createFirestore } from '../../src/core/firebase/initializeFirebase';
+import { decodeTimestamps, encodeTimestamps } from '../../src/domain/common/timestampFields';
 
-const app = initializeApp({ projectId: TEST_SUITE.projectId }, 'owner');
-
-/** The emulator's "owner" token bypasses the security rules. */
-export const ownerFirestore = createFirestore(app);
-connectFirestoreEmulator(ownerFirestore, EMULATOR_HOST, TEST_SUITE.ports.firestore, {
+// The Lite SDK makes one request per call, so no cache or stream lies between a test and the data.
+// The emulator's "owner" token bypasses the security rules.
+const firestore = getFirestore(initializeApp({ projectId: TEST_SUITE.projectId }, 'owner'));
+connectFirestoreEmulator(firestore, EMULATOR_HOST, TEST_SUITE.ports.firestore, {
   mockUserToken: 'owner',
 });
 
-afterAll(() => deleteApp(app));
+function decodeDocument<Fields>(snapshot: DocumentSnapshot): Fields {
+  return { ...decodeTimestamps(snapshot.data() ?? {}), id: snapshot.id } as Fields;
+}
 
 export async function writeDocument<Fields extends { id: string }>(
   collectionName: string,
   record: Fields,
 ): Promise<Fields> {
-  await setDoc(doc(ownerFirestore, collectionName, record.id), toDocumentData(record));
+  await setDoc(
+    doc(firestore, collectionName, record.id),
+    encodeTimestamps(record, Timestamp.fromMillis),
+  );
   return record;
 }
 
 export function updateDocument(collectionName: string, id: string, fields: object): Promise<void> {
-  return updateDoc(doc(ownerFirestore, collectionName, id), toDocumentData(fields));
+  return updateDoc(
+    doc(firestore, collectionName, id),
+    encodeTimestamps(fields, Timestamp.fromMillis),
+  );
+}
+
+export function deleteDocument(collectionName: string, id: string): Promise<void> {
+  return deleteDoc(doc(firestore, collectionName, id));
 }
 
 export async function readDocument<Fields>(
   collectionName: string,
   id: string,
 ): Promise<Fields | null> {
-  const snapshot = await getDocFromServer(doc(ownerFirestore, collectionName, id));
-  return snapshot.exists() ? (decodeSnapshot(snapshot) as Fields) : null;
+  const snapshot = await getDoc(doc(firestore, collectionName, id));
+  return snapshot.exists() ? decodeDocument<Fields>(snapshot) : null;
 }
 
 export async function listDocuments<Fields>(
   collectionName: string,
   companyId: string,
 ): Promise<Fields[]> {
-  const snapshot = await getDocsFromServer(
-    query(collection(ownerFirestore, collectionName), where('companyId', '==', companyId)),
+  const snapshot = await getDocs(
+    query(collection(firestore, collectionName), where('companyId', '==', companyId)),
   );
-  return snapshot.docs.map(decodeSnapshot) as Fields[];
+  return snapshot.docs.map(decodeDocument<Fields>);
 }

@@ -1,13 +1,4 @@
-import {
-  collection,
-  doc,
-  documentId,
-  getCountFromServer,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { createEmulatorSettings } from '../../dev/emulatorSettings';
 import { TEST_SUITE } from '../../dev/emulatorSuites';
 import { toDocumentData } from '../../src/core/firebase/documentData';
@@ -18,7 +9,7 @@ import { getMediaContentType, listMediaPaths } from '../../src/domain/reports/me
 import type { Report, ReportContent } from '../../src/domain/reports/report';
 import type { ReportSummary } from '../../src/domain/reports/reportSummary';
 import { buildSealedReport, SAMPLE_IMAGE_BASE64 } from './builders';
-import { ownerFirestore, readDocument } from './emulatorDatabase';
+import { readDocument } from './emulatorDatabase';
 import type { CompanyWithMachine } from './testCompany';
 import { waitUntil } from './waitUntil';
 
@@ -71,17 +62,8 @@ export function createReportDocument<Fields extends { id: string }>(
   });
 }
 
-/**
- * Polls a count, which bypasses the SDK's cache. Against the emulator, a get that races the write
- * can leave the document cached as missing.
- */
-export async function waitForSummary(reportId: string): Promise<ReportSummary> {
-  const summaryQuery = query(
-    collection(ownerFirestore, 'reportSummaries'),
-    where(documentId(), '==', reportId),
-  );
-  await waitUntil(async () => (await getCountFromServer(summaryQuery)).data().count, 60_000);
-  return waitUntil(() => readDocument<ReportSummary>('reportSummaries', reportId));
+export function waitForSummary(reportId: string): Promise<ReportSummary> {
+  return waitUntil(() => readDocument<ReportSummary>('reportSummaries', reportId), 60_000);
 }
 
 /** Uploads the files of a built report, creates it as its author and returns its summary. */
