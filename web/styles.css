@@ -70,14 +70,14 @@ body {
   flex-direction: column;
 }
 
-/* The id outranks the class rules that React Native for Web generates. */
-#root :focus-visible {
+/* `body` outranks the class rules that React Native for Web generates, and includes dialogs. */
+body :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 1px;
 }
 
 /* Text fields show focus with their own border. */
-#root :is(input:not([type='checkbox'], [type='radio']), textarea):focus-visible {
+body :is(input:not([type='checkbox'], [type='radio']), textarea):focus-visible {
   outline: none;
 }
 

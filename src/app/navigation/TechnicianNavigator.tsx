@@ -15,7 +15,7 @@ import { RegisterMachineScreen } from '../../features/scan/screens/RegisterMachi
 import { ScanMachineScreen } from '../../features/scan/screens/ScanMachineScreen';
 import { AccountScreen } from '../../features/session/screens/AccountScreen';
 import { NARROW_PAGE_WIDTH } from '../../shared/design/tokens';
-import { WindowSizeContext } from '../../shared/design/windowSize';
+import { useWindowSize, WindowSizeContext } from '../../shared/design/windowSize';
 import { TabBar, type Destination } from './TabBar';
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './ThemedNavigationContainer';
 
@@ -52,7 +52,7 @@ function TechnicianTabs() {
 /** Keeps the phone layout, centred, on a tablet or in a browser. */
 export function TechnicianNavigator() {
   return (
-    <WindowSizeContext value="compact">
+    <WindowSizeContext value={useWindowSize().isNarrow ? 'narrow' : 'compact'}>
       <View role="main" style={styles.column}>
         <ThemedNavigationContainer>
           <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -10,7 +10,7 @@ export function DesignProvider({ children }: PropsWithChildren) {
   const isDark = useColorScheme() === 'dark';
   const palette = isDark ? darkPalette : lightPalette;
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
-  const windowSize = getWindowSize(useWindowDimensions().width);
+  const windowSize = getWindowSize(useWindowDimensions());
   return (
     <PaletteContext value={palette}>
       <WindowSizeContext value={windowSize}>

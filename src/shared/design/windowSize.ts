@@ -1,11 +1,17 @@
 import { createContext, useContext } from 'react';
 import { spacing, TOUCH_TARGET_SIZE } from './tokens';
 
-export type WindowSize = 'compact' | 'medium' | 'expanded' | 'large';
+export type WindowSize = 'narrow' | 'compact' | 'medium' | 'expanded' | 'large';
 
-export function getWindowSize(width: number): WindowSize {
+export function getWindowSize({
+  width,
+  fontScale,
+}: {
+  width: number;
+  fontScale: number;
+}): WindowSize {
   if (width < 768) {
-    return 'compact';
+    return width / fontScale < 350 ? 'narrow' : 'compact';
   }
   if (width < 1024) {
     return 'medium';
@@ -17,9 +23,12 @@ export const WindowSizeContext = createContext<WindowSize>('compact');
 
 export function useWindowSize() {
   const windowSize = useContext(WindowSizeContext);
-  const isWide = windowSize !== 'compact';
+  const isNarrow = windowSize === 'narrow';
+  const isWide = !isNarrow && windowSize !== 'compact';
   const isDesktop = isWide && windowSize !== 'medium';
   return {
+    /** A small phone, or a larger one with large text: rows omit their decoration. */
+    isNarrow,
     /** From 768 px: a sidebar, tables and centred dialogs. */
     isWide,
     /** From 1024 px: sidebar labels and two-column pages. */

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOfficeTabNavigation, type ScreenProps } from '../../../core/navigation/routes';
 import { calculateTotals } from '../../../domain/analysis/reportTotals';
 import {
@@ -79,7 +80,7 @@ function TechnicianTrend({
           />
         }
         right={
-          <Card title="Delivered">
+          <Card title="Delivered, per unit" style={styles.deliveries}>
             {figures.deliveries.length === 0 && (
               <SecondaryText>No goods in this period.</SecondaryText>
             )}
@@ -119,3 +120,7 @@ export function TechnicianAnalysisScreen({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  deliveries: { flexGrow: 1 },
+});

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { useStackNavigation } from '../../../core/navigation/routes';
 import { useToday } from '../../../core/services/clockHooks';
-import { joinNonEmpty } from '../../../domain/common/text';
 import { formatVisitStart } from '../../../domain/reports/reportText';
 import { CardList } from '../../../shared/components/lists/CardList';
 import { MessagePanel } from '../../../shared/components/states/MessagePanel';
 import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
+import { useWindowSize } from '../../../shared/design/windowSize';
 import { useOpenFlags, type OpenFlag } from '../data/useOpenFlags';
 import { OpenFlagRow } from './OpenFlagRow';
 import { ResolveFlagSheet } from './ResolveFlagSheet';
 
 export function OpenFlagList() {
   const navigation = useStackNavigation();
+  const { isWide } = useWindowSize();
   const today = useToday();
   const { openFlags, ...query } = useOpenFlags();
   const [flagToResolve, setFlagToResolve] = useState<OpenFlag | null>(null);
@@ -26,11 +27,10 @@ export function OpenFlagList() {
         renderItem={({ summary, flag }) => (
           <OpenFlagRow
             item={{ summary, flag }}
-            subtitle={joinNonEmpty([
+            subtitle={[
               summary.customerName,
-              summary.machineQr,
-              formatVisitStart(summary, today),
-            ])}
+              `${summary.machineQr} · ${formatVisitStart(summary, today)}`,
+            ].join(isWide ? ' · ' : '\n')}
             onPress={() => navigation.navigate('ReportDetail', { reportId: summary.id })}
             onResolve={setFlagToResolve}
           />

@@ -5,6 +5,7 @@ import {
   listBillableContents,
 } from '../../../domain/billing/statementTotals';
 import { formatCount } from '../../../domain/common/numberFormat';
+import { sumBy } from '../../../domain/common/sumBy';
 import { formatDate } from '../../../domain/time/timeFormat';
 import { Button } from '../../../shared/components/basic/Button';
 import { Chip } from '../../../shared/components/inputs/Chip';
@@ -14,6 +15,7 @@ import { SortChip } from '../../../shared/components/lists/SortChip';
 import { useSortedTable } from '../../../shared/components/lists/useSortedTable';
 import { SingleDatePicker } from '../../../shared/components/overlays/DatePickers';
 import { MessagePanel } from '../../../shared/components/states/MessagePanel';
+import { Notice } from '../../../shared/components/states/Notice';
 import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useWindowSize } from '../../../shared/design/windowSize';
 import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
@@ -41,7 +43,8 @@ export function UnbilledPage({ route, navigation: { setParams }, viewControl }: 
       })),
     [previews],
   );
-  const table = useSortedTable(customers, UNBILLED_COLUMNS);
+  const table = useSortedTable(customers, UNBILLED_COLUMNS, { key: 'unpriced', direction: 'desc' });
+  const unpricedReportCount = sumBy(table.items, customer => customer.unpricedReportCount);
   const contents = listBillableContents(previews ?? []);
   const creation = useStatementCreation({ to }, contents, statementIds => {
     showSnackbar(`${formatCount(statementIds.length, 'statement')} created`);
@@ -81,6 +84,12 @@ export function UnbilledPage({ route, navigation: { setParams }, viewControl }: 
           />
           <SortChip table={table} />
         </ToolbarChips>
+        {unpricedReportCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(unpricedReportCount, 'report lacks', 'reports lack')} a price and will stay unbilled.`}
+          />
+        )}
       </PageToolbar>
       {previews ? (
         <DataTable

@@ -21,7 +21,7 @@ export function ColumnMappingCard({
 }: ColumnMappingCardProps) {
   const { isWide } = useWindowSize();
   const options: Option<number | null>[] = [
-    { value: null, label: 'Not imported' },
+    { value: null, label: 'No column' },
     ...columns.map(column => ({
       value: column.index,
       label: column.header,

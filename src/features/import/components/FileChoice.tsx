@@ -59,7 +59,7 @@ export function FileChoice({
       )}
       <Card>
         <MessagePanel
-          icon="file-import-outline"
+          icon="tray-arrow-up"
           title="Choose your list"
           message={`${LIMITS_TEXT} You see a preview before anything changes.`}
         >
@@ -77,12 +77,14 @@ export function FileChoice({
           <Button
             variant="secondary"
             icon="tray-arrow-down"
+            isExpanded
             label="Excel template"
             onPress={() => shareTemplate('xlsx')}
           />
           <Button
             variant="secondary"
             icon="tray-arrow-down"
+            isExpanded
             label="CSV template"
             onPress={() => shareTemplate('csv')}
           />

@@ -17,7 +17,7 @@ export function ImportPreview({ run, importer }: { run: ImportRun; importer: Mas
 
   return (
     <ImportRowList
-      items={statusFilter ? (rowsByStatus.get(statusFilter) ?? []) : rows}
+      items={(statusFilter && rowsByStatus.get(statusFilter)) ?? rows}
       header={
         <>
           <ColumnMappingCard
@@ -26,7 +26,7 @@ export function ImportPreview({ run, importer }: { run: ImportRun; importer: Mas
           />
           {rows.length > 0 && (
             <Row wrap>
-              {STATUSES.map(status => (
+              {STATUSES.filter(status => rowsByStatus.has(status)).map(status => (
                 <Chip
                   key={status}
                   label={`${formatNumber(rowsByStatus.get(status)?.length ?? 0)} ${status}`}

@@ -67,6 +67,7 @@ export function ImportResult({
             tone="success"
             title={`${formatCount(createdCount + updatedCount, ENTITY_PRESENTATIONS[entityType].singular)} imported`}
             message={Object.entries(counts)
+              .filter(([, count]) => count > 0)
               .map(([name, count]) => `${formatNumber(count)} ${name}`)
               .join(' · ')}
           >

@@ -90,7 +90,7 @@ export function RecordListPage<Type extends EntityType, Item extends RecordByEnt
           />
           <HeaderButton
             variant="secondary"
-            icon="file-import-outline"
+            icon="tray-arrow-up"
             label="Import"
             onPress={openImport}
           />
@@ -139,7 +139,7 @@ export function RecordListPage<Type extends EntityType, Item extends RecordByEnt
                 title={`No ${title.toLowerCase()} yet`}
                 message="Import the list you already have, or add them one by one."
               >
-                <Button icon="file-import-outline" label="Import a list" onPress={openImport} />
+                <Button icon="tray-arrow-up" label="Import a list" onPress={openImport} />
               </MessagePanel>
             )
           }

@@ -19,7 +19,7 @@ export const ENTITY_PRESENTATIONS: Record<EntityType, EntityPresentation> = {
     title: 'Machines',
     singular: 'machine',
     icon: 'coffee-maker-outline',
-    searchPlaceholder: 'Code, model, serial or customer',
+    searchPlaceholder: 'Code, serial or customer',
   },
   articles: {
     title: 'Articles',

@@ -76,7 +76,7 @@ function CustomerReports({ customerId }: { customerId: string }) {
         query.data.length > 0 && (
           <Button
             variant="link"
-            label="Not yet billed"
+            label="Bill this customer"
             onPress={() => navigation.navigate('StatementPreview', { customerId })}
           />
         )
@@ -87,7 +87,8 @@ function CustomerReports({ customerId }: { customerId: string }) {
           key={row.id}
           {...describeReportRow(row, today)}
           icon="file-document-outline"
-          title={`${row.machineQr} · ${row.activityLabels.join(', ')}`}
+          title={row.machineQr}
+          detail={row.activityLabels.join(', ')}
           onPress={() => navigation.push('ReportDetail', { reportId: row.id })}
         />
       ))}

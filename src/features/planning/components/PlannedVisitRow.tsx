@@ -54,10 +54,11 @@ export function PlannedVisitRow({
       <Column flex={1}>
         <ListRow
           isSentence
-          title={joinNonEmpty([machine.qrCode, machine.model])}
-          subtitle={isLarge ? machine.location : null}
+          title={machine.qrCode}
+          subtitle={joinNonEmpty([machine.model, machine.location])}
           detail={isLarge ? null : joinNonEmpty(facts)}
-          trailing={isLarge ? factColumns : <DuePill visit={visit} />}
+          badge={!isLarge && <DuePill visit={visit} />}
+          trailing={isLarge && factColumns}
           onPress={() => navigation.navigate('Machine', { machineId: machine.id })}
         />
       </Column>

@@ -51,12 +51,12 @@ export function DueScreen() {
           renderVisit={visit => (
             <ListRow
               isSentence
-              title={visit.machine.model ?? visit.machine.qrCode}
-              subtitle={joinNonEmpty([visit.machine.qrCode, visit.machine.location])}
-              trailing={<DuePill visit={visit} />}
+              title={visit.machine.qrCode}
+              subtitle={joinNonEmpty([visit.machine.model, visit.machine.location])}
+              badge={<DuePill visit={visit} />}
               action={
                 <Button
-                  variant="link"
+                  variant="secondary"
                   label="Start"
                   accessibilityLabel={`Start report for ${visit.machine.qrCode}`}
                   onPress={() => startReport(visit)}

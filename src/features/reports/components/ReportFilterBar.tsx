@@ -26,7 +26,7 @@ export function ReportFilterBar({ params, period, onChange, children }: ReportFi
   return (
     <PageToolbar>
       <SearchField
-        placeholder="Report number, customer or machine"
+        placeholder="Number, customer, machine"
         value={params.search ?? ''}
         onChangeText={search => onChange({ search: search || undefined })}
       />

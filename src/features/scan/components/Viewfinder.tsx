@@ -27,7 +27,7 @@ export function Viewfinder({ camera, onCodeScanned }: ViewfinderProps) {
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={styles.frame} />
         <AppText variant="smallStrong" color="paper" align="center" style={styles.hint}>
-          Point the camera at the machine’s label
+          Point the camera at the label
         </AppText>
       </View>
       <View style={styles.torch}>

@@ -6,27 +6,37 @@ import { AppText } from '../../../shared/components/basic/AppText';
 import { Logo } from '../../../shared/components/basic/Logo';
 import { Column, Row } from '../../../shared/components/layout/Flex';
 import { createStyleHook, usePalette } from '../../../shared/design/palette';
-import { cornerRadius, FLOATING_SHADOW, spacing } from '../../../shared/design/tokens';
+import {
+  cornerRadius,
+  FLOATING_SHADOW,
+  spacing,
+  type ColorName,
+} from '../../../shared/design/tokens';
 import { useWindowSize } from '../../../shared/design/windowSize';
 
-/** Runs from the page colour behind the headline to espresso behind the card. */
-function BackgroundGradient({ isHorizontal }: { isHorizontal: boolean }) {
+type GradientStop = [offset: number, color: ColorName];
+
+const PHONE_GRADIENT: GradientStop[] = [
+  [0.3, 'page'],
+  [0.72, 'gradientMiddle'],
+  [1, 'ink'],
+];
+const WIDE_GRADIENT: GradientStop[] = [
+  [0, 'gradientMiddle'],
+  [1, 'ink'],
+];
+
+function BackgroundGradient({ stops }: { stops: GradientStop[] }) {
   const palette = usePalette();
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient
-            id={gradientId}
-            x1={0}
-            y1={0}
-            x2={isHorizontal ? 1 : 0}
-            y2={isHorizontal ? 0 : 1}
-          >
-            <Stop offset={isHorizontal ? 0.45 : 0.3} stopColor={palette.page} />
-            <Stop offset={0.72} stopColor={palette.gradientMiddle} />
-            <Stop offset={1} stopColor={palette.ink} />
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            {stops.map(([offset, color]) => (
+              <Stop key={offset} offset={offset} stopColor={palette[color]} />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -66,18 +76,21 @@ export function AuthLayout({ children }: PropsWithChildren) {
   const { isWide } = useWindowSize();
   const paddingBottom = spacing.xxl + useSafeAreaInsets().bottom;
   return (
-    <Column flex={1} role="main">
-      <BackgroundGradient isHorizontal={isWide} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isWide && styles.wideContent, { paddingBottom }]}
-      >
-        {isWide ? <WideHeadline /> : <PhoneHeadline />}
-        <Column gap="lg" style={styles.card}>
-          {children}
-        </Column>
-      </ScrollView>
-    </Column>
+    <View role="main" style={styles.screen}>
+      {isWide && <WideHeadline />}
+      <View style={[styles.cardPanel, isWide && styles.wideCardPanel]}>
+        <BackgroundGradient stops={isWide ? WIDE_GRADIENT : PHONE_GRADIENT} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          {!isWide && <PhoneHeadline />}
+          <Column gap="lg" style={styles.card}>
+            {children}
+          </Column>
+        </ScrollView>
+      </View>
+    </View>
   );
 }
 
@@ -89,8 +102,10 @@ const useStyles = createStyleHook(palette => ({
     gap: spacing.xxl,
     padding: spacing.xl,
   },
-  wideContent: { flexDirection: 'row', justifyContent: 'space-around' },
-  wideHeadline: { flex: 1, maxWidth: 440 },
+  screen: { flex: 1, flexDirection: 'row' },
+  cardPanel: { flex: 1 },
+  wideCardPanel: { minWidth: 460 },
+  wideHeadline: { flex: 1, justifyContent: 'center', paddingHorizontal: '6%' },
   card: {
     width: '100%',
     maxWidth: 420,

@@ -78,7 +78,7 @@ export function SettingsScreen() {
           <ListRow
             icon="card-account-details-star-outline"
             title="Subscription"
-            subtitle="Managed by Brewslip support"
+            subtitle="Managed by Brewslip"
             trailing={<ActiveStatePill active={company.subscriptionActive} />}
           />
         </ListCard>

@@ -1,6 +1,10 @@
+import { createContext, useContext } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
+
+/** Supplies what the Enter key does in the fields of a form. */
+export const EnterKeyContext = createContext<(() => void) | undefined>(undefined);
 
 export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
   FieldProps,
@@ -15,6 +19,7 @@ export function FormTextField<Values extends FieldValues, Output>(
 ) {
   const { control, name, label, hint, ...inputProps } = props;
   const { field, fieldState } = useController({ control, name });
+  const handleEnterKey = useContext(EnterKeyContext);
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <InputBox
@@ -24,6 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>(
         hasError={fieldState.invalid}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        onSubmitEditing={handleEnterKey}
         {...inputProps}
       />
     </Field>

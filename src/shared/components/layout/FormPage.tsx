@@ -5,6 +5,7 @@ import { useWindowSize } from '../../design/windowSize';
 import { useConfirmation } from '../../feedback/ConfirmationProvider';
 import { useAsyncAction } from '../../feedback/useAsyncAction';
 import { Button } from '../basic/Button';
+import { EnterKeyContext } from '../inputs/FormTextField';
 import { Notice } from '../states/Notice';
 import { Card } from './Card';
 import { Column } from './Flex';
@@ -25,7 +26,7 @@ export function FormPage<Values extends FieldValues, Output>(props: FormPageProp
   const { form, submitLabel, onSubmit, appendix, children, ...headerProps } = props;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const { isWide } = useWindowSize();
+  const { isWide, isDesktop } = useWindowSize();
   const { isDirty } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
 
@@ -75,7 +76,9 @@ export function FormPage<Values extends FieldValues, Output>(props: FormPageProp
       <PageScrollView>
         <Card>
           <Column gap="lg">
-            {children}
+            <EnterKeyContext value={isDesktop ? submission.runAction : undefined}>
+              {children}
+            </EnterKeyContext>
             {isWide && submitControls}
           </Column>
         </Card>

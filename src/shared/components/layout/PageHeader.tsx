@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStackNavigation } from '../../../core/navigation/routes';
 import { spacing } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
 import { AppText, SecondaryText } from '../basic/AppText';
@@ -21,10 +21,13 @@ export interface PageHeaderProps {
 }
 
 function BackButton() {
-  const navigation = useNavigation();
-  return (
-    <IconButton icon="arrow-left" label="Back" style={styles.back} onPress={navigation.goBack} />
-  );
+  const navigation = useStackNavigation();
+  // A section that was opened from a link has no history.
+  const goBack = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.navigate('OfficeTabs', { screen: 'Menu' });
+  return <IconButton icon="arrow-left" label="Back" style={styles.back} onPress={goBack} />;
 }
 
 export function PageHeader({
@@ -54,7 +57,7 @@ export function PageHeader({
         </AppText>
         {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
       </Column>
-      {actions}
+      <Row gap={isWide ? 'sm' : undefined}>{actions}</Row>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../design/tokens';
+import { useWindowSize } from '../../design/windowSize';
 import { AppText, SecondaryText } from '../basic/AppText';
 import { Icon, IconTile, type IconName } from '../basic/Icon';
 import { Touchable } from '../basic/Touchable';
@@ -15,6 +16,8 @@ export interface ListRowContentProps {
   detail?: string | null;
   icon?: IconName;
   tone?: Tone;
+  /** A status beside the title, which leaves the full width to the lines below. */
+  badge?: ReactNode;
   /** Content at the right that is not interactive. */
   trailing?: ReactNode;
 }
@@ -26,18 +29,23 @@ export function ListRowContent({
   detail,
   icon,
   tone,
+  badge,
   trailing,
 }: ListRowContentProps) {
+  const { isNarrow } = useWindowSize();
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile name={icon} tone={tone} />}
       <Column flex={1}>
-        <AppText
-          variant={isSentence ? 'navigation' : 'heading'}
-          numberOfLines={isSentence ? undefined : 1}
-        >
-          {title}
-        </AppText>
+        <Row justify="space-between">
+          <AppText
+            variant={isSentence ? 'navigation' : 'heading'}
+            numberOfLines={isSentence ? undefined : 1}
+          >
+            {title}
+          </AppText>
+          {badge}
+        </Row>
         {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
         {detail ? (
           <SecondaryText color={tone === 'error' ? 'error' : 'secondaryText'}>
@@ -62,7 +70,9 @@ export function ListRow({ onPress, action, ...contentProps }: ListRowProps) {
       {onPress ? (
         <Touchable feedback="fill" style={listRowStyles.content} onPress={() => onPress()}>
           <ListRowContent {...contentProps} />
-          {!contentProps.trailing && !action && <Icon name="chevron-right" color="secondaryText" />}
+          {!contentProps.trailing && !contentProps.badge && !action && (
+            <Icon name="chevron-right" color="secondaryText" />
+          )}
         </Touchable>
       ) : (
         <View style={listRowStyles.content}>

@@ -32,7 +32,7 @@ export function SelectionCheckbox({ label, ids, selection }: SelectionCheckboxPr
 const styles = StyleSheet.create({
   checkbox: {
     width: TOUCH_TARGET_SIZE,
-    paddingLeft: spacing.sm,
+    paddingLeft: spacing.lg,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
