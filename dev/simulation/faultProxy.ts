@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 import { EMULATOR_HOST, type EmulatorSuite } from '../emulatorSuites';
+import { createGrpcRelay } from './grpcRelay';
 
 /**
  * - `disconnected`: every connection is closed, new ones too.
@@ -66,19 +67,23 @@ export async function startFaultProxy(suite: EmulatorSuite, onResponseDropped: (
     applyFault(connection);
   }
 
-  async function openProxyPort(upstreamPort: number): Promise<number> {
-    const server = createServer({ noDelay: true }, client =>
-      forwardConnection(client, upstreamPort),
-    );
+  async function startServer(server: Server): Promise<number> {
     servers.push(server);
     await once(server.listen(0, EMULATOR_HOST), 'listening');
     return (server.address() as AddressInfo).port;
   }
 
+  function openProxyPort(upstreamPort: number): Promise<number> {
+    return startServer(
+      createServer({ noDelay: true }, client => forwardConnection(client, upstreamPort)),
+    );
+  }
+
+  const relayPort = await startServer(createGrpcRelay(suite.ports.firestore));
   const ports = {
     ...suite.ports,
     auth: await openProxyPort(suite.ports.auth),
-    firestore: await openProxyPort(suite.ports.firestore),
+    firestore: await openProxyPort(relayPort),
     functions: await openProxyPort(suite.ports.functions),
   };
 

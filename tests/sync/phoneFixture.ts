@@ -20,8 +20,8 @@ import { createCompanyWithMachine } from '../support/testCompany';
 import { waitUntil } from '../support/waitUntil';
 import './killedProcessCleanup';
 
-// The emulator corrupts about one in a hundred gRPC streams that listen during writes, which
-// stalls that client for a minute: https://github.com/firebase/firebase-tools/issues/8654
+// The emulator occasionally corrupts a gRPC stream, and the relay cannot detect every case:
+// https://github.com/firebase/firebase-tools/issues/8654
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 export async function launchPhone(): Promise<SimulatedPhone> {
