@@ -1,53 +1,40 @@
-import { MAX_IDS_PER_QUERY } from '../../../core/firebase/companyQueries';
-import { readServerQuery } from '../../../core/firebase/serverDocuments';
 import { useServices } from '../../../core/services/servicesContext';
 import { chunkItems } from '../../../domain/common/chunkItems';
 import { formatNumber } from '../../../domain/common/numberFormat';
 import type { ExportTable } from '../../../domain/export/exportTable';
-import {
-  buildReportTables,
-  reportTextsSchema,
-  type ReportTexts,
-} from '../../../domain/export/reportTables';
+import { buildReportTables, type ReportTexts } from '../../../domain/export/reportTables';
+import { sortNewestFirst } from '../../../domain/reports/reportFilter';
 import type { ReportRow } from '../../../domain/reports/reportSummary';
 import type { ExportTask } from '../../../shared/export/ExportButtons';
-import { useCompanyQueries } from '../../session/data/useCompanyQueries';
+import { selectTextReader } from './reportTextReaders';
 
-const REPORTS_PER_BATCH = 10 * MAX_IDS_PER_QUERY;
-
-/** Returns the function that downloads the texts that `rows` lack and builds the export. */
-export function useReportExport() {
-  const { networkStatus } = useServices();
-  const queries = useCompanyQueries();
+/**
+ * Returns the function that downloads the texts that `rows` lack and builds the export. `rows` are
+ * a selection from a period that has `periodRowCount` reports.
+ */
+export function useReportExport(periodRowCount: number) {
+  const services = useServices();
 
   return async function buildTables(
     rows: readonly ReportRow[],
     { signal, reportProgress }: ExportTask,
   ): Promise<ExportTable[]> {
-    const textsById = new Map<string, ReportTexts | undefined>();
-    for (const batchIds of chunkItems(
-      rows.map(row => row.id),
-      REPORTS_PER_BATCH,
-    )) {
+    const { readTexts, batchSize } = selectTextReader(rows.length, periodRowCount);
+    const batches = chunkItems(sortNewestFirst(rows), batchSize);
+    const textsById = new Map<string, ReportTexts>();
+    for (const [index, batchRows] of batches.entries()) {
       if (signal.aborted) {
         return [];
       }
-      if (rows.length > REPORTS_PER_BATCH) {
+      if (batches.length > 1) {
         reportProgress({
-          label: `${formatNumber(textsById.size)} of ${formatNumber(rows.length)} reports`,
-          fraction: textsById.size / rows.length,
+          label: `${formatNumber(index * batchSize)} of ${formatNumber(rows.length)} reports`,
+          fraction: index / batches.length,
         });
       }
-      const pages = await Promise.all(
-        chunkItems(batchIds, MAX_IDS_PER_QUERY).map(ids =>
-          readServerQuery(networkStatus, queries.queryByIds('reports', ids)),
-        ),
-      );
-      pages
-        .flat()
-        .forEach(snapshot =>
-          textsById.set(snapshot.id, reportTextsSchema.safeParse(snapshot.data()).data),
-        );
+      for (const [reportId, texts] of await readTexts(services, batchRows)) {
+        textsById.set(reportId, texts);
+      }
     }
     return buildReportTables(rows.map(row => ({ row, texts: textsById.get(row.id) ?? {} })));
   };

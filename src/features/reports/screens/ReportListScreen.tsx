@@ -56,11 +56,16 @@ export function ReportListScreen({
   const today = useToday();
   const period = usePeriod(params);
   const query = useReportRows(period);
-  const buildExportTables = useReportExport();
+  const buildExportTables = useReportExport(query.rows?.length ?? 0);
 
   const periodRows = useMemo(() => sortNewestFirst(query.rows ?? []), [query.rows]);
+  // Sorting comes first, so that a keystroke or a filter does not sort again.
+  const sortedRows = useMemo(
+    () => sortByColumn(periodRows, REPORT_COLUMNS, { key: sort, direction }),
+    [periodRows, sort, direction],
+  );
   const foundRows = useSearchResults(
-    periodRows,
+    sortedRows,
     getReportSearchText,
     useDeferredValue(params.search ?? ''),
   );
@@ -70,10 +75,7 @@ export function ReportListScreen({
   );
   const totalsText = useMemo(() => formatTotals(rows), [rows]);
   const table: SortedTable<ReportRow> = {
-    items: useMemo(
-      () => sortByColumn(rows, REPORT_COLUMNS, { key: sort, direction }),
-      [rows, sort, direction],
-    ),
+    items: rows,
     columns: REPORT_COLUMNS,
     sortOrder: { key: sort, direction },
     onSortChange: order => setParams({ sort: order.key, direction: order.direction }),
