@@ -89,6 +89,7 @@ export async function runOfficeDetailTour({ page, recordScene }: TourContext): P
   await openPath(page, '/analysis');
   await recordAfterClick('Anna Weber', 'technician');
   await openPath(page, '/billing');
+  await recordDialog('Visits up to', 'billing-date', 'office');
   await recordDialog('Bill all', 'billing-confirmation');
   await recordAfterClick(/€/, 'statement-preview');
   await openPath(page, '/billing?view=statements');
@@ -107,6 +108,8 @@ export async function runOfficeDetailTour({ page, recordScene }: TourContext): P
 
   await openPath(page, '/reports');
   await recordDialog('Period', 'reports-period');
+  await clickControl(page, 'Period');
+  await recordDialog('Choose dates', 'reports-calendar', 'phone');
   await recordDialog('Customer:', 'reports-customer-filter');
   await recordDialog('Export', 'reports-export');
   for (const name of ['reports', 'planning', 'customers', 'machines', 'articles', 'users']) {

@@ -32,6 +32,9 @@ async function fillReportForm({ page, recordScene }: TourContext): Promise<void>
     (await page.getByText(/^Previous:/).innerText()).replace(/\D/g, ''),
   );
   await fillField(page, 'Counter reading', String(previousReading + 250));
+  await clickControl(page, 'Start:');
+  await recordScene('time-picker', 'phone');
+  await clickDialogButton(page, 'Close');
   await clickControl(page, 'Add photo');
   await findControl(page, 'Take photo').waitFor();
   await recordScene('photo-camera', 'phone');

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { AuditEvent } from '../../../src/domain/audit/auditEntry';
 import { userSchema, type User } from '../../../src/domain/company/user';
 import {
@@ -50,6 +50,22 @@ async function assertAnotherManagerRemains(transaction: Transaction, user: User)
   }
 }
 
+/** An unassigned machine appears on every technician's Due tab, so its visits are not forgotten. */
+async function unassignMachines(transaction: Transaction, user: User): Promise<void> {
+  const machines = await transaction.get(
+    getDatabase()
+      .collection('machines')
+      .where('companyId', '==', user.companyId)
+      .where('assignedUserId', '==', user.id),
+  );
+  for (const { ref } of machines.docs) {
+    transaction.update(ref, {
+      assignedUserId: null,
+      serverUpdatedAt: FieldValue.serverTimestamp(),
+    });
+  }
+}
+
 async function updateUserDocument(
   transaction: Transaction,
   request: UpdateUserRequest,
@@ -68,6 +84,9 @@ async function updateUserDocument(
   const user = { ...storedUser, ...fields };
   if (isActiveManager(storedUser) && !isActiveManager(user)) {
     await assertAnotherManagerRemains(transaction, user);
+  }
+  if (!user.active || user.role !== 'technician') {
+    await unassignMachines(transaction, user);
   }
 
   transaction.update(snapshot.ref, fields);

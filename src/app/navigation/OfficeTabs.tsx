@@ -40,7 +40,7 @@ function OfficeTabBar({ state, navigation }: BottomTabBarProps) {
 
 /**
  * Unmounts a tab while another one is selected, so that it neither listens nor recomputes. Its
- * filters survive in the route parameters. Settings stays mounted to keep typed text.
+ * route parameters survive. Settings stays mounted to keep typed text.
  */
 function SelectedTabContent({ name, children }: PropsWithChildren<{ name: OfficeTabName }>) {
   const isSelected = useNavigationState(state => state.routeNames[state.index] === name);

@@ -39,7 +39,7 @@ function SidebarLink({
   const color = isActive ? 'onHighlight' : 'secondaryText';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={isDesktop ? undefined : label}
       feedback={isActive ? 'opacity' : 'fill'}
       style={[styles.link, isActive && styles.activeLink, { minHeight: controlHeight }]}
       onPress={() => onSelect(name)}
@@ -75,7 +75,7 @@ function AccountCard({ onPress }: { onPress(): void }) {
   }
   return (
     <View style={styles.accountCard}>
-      <Touchable aria-label="Account" style={styles.accountLink} onPress={onPress}>
+      <Touchable style={styles.accountLink} onPress={onPress}>
         <UserAvatar displayName={user.displayName} />
         <Column flex={1}>
           <AppText variant="smallStrong" color="paper" numberOfLines={1}>

@@ -45,7 +45,7 @@ export function TabBar<Name extends string>({ tabs, activeName, onSelect }: TabB
           <Touchable
             key={name}
             role="tab"
-            aria-label={label}
+            aria-label={badgeCount ? `${label}, ${badgeCount} to attend to` : label}
             aria-selected={name === activeName}
             style={styles.tab}
             onPress={() => onSelect(name)}
@@ -53,7 +53,7 @@ export function TabBar<Name extends string>({ tabs, activeName, onSelect }: TabB
             <View style={[styles.icon, name === activeName && styles.activeIcon]}>
               <Icon name={icon} size={24} color={color} />
               {badgeCount ? (
-                <AppText variant="captionStrong" color="error" style={styles.badge}>
+                <AppText aria-hidden variant="captionStrong" color="error" style={styles.badge}>
                   {badgeCount > 99 ? '99+' : badgeCount}
                 </AppText>
               ) : null}

@@ -14,7 +14,7 @@ import { NewCustomerScreen } from '../../features/scan/screens/NewCustomerScreen
 import { RegisterMachineScreen } from '../../features/scan/screens/RegisterMachineScreen';
 import { ScanMachineScreen } from '../../features/scan/screens/ScanMachineScreen';
 import { AccountScreen } from '../../features/session/screens/AccountScreen';
-import { NARROW_PAGE_WIDTH } from '../../shared/design/tokens';
+import { MAX_FORM_WIDTH } from '../../shared/design/tokens';
 import { useWindowSize, WindowSizeContext } from '../../shared/design/windowSize';
 import { TabBar, type Destination } from './TabBar';
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -78,5 +78,5 @@ export function TechnicianNavigator() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: NARROW_PAGE_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
 });

@@ -2,12 +2,12 @@
 import { deleteApp, getApps } from 'firebase/app';
 import { getReactNativePersistence, signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { createEmulatorSettings } from '../../../dev/emulatorSettings';
-import { TEST_SUITE } from '../../../dev/emulatorSuites';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
 import { buildUser } from '../../../tests/support/builders';
 import { createAccount, TEST_PASSWORD } from '../../../tests/support/emulatorAccounts';
 import { initializeFirebase } from '../firebase/initializeFirebase';
 import { createKeychainAuthStorage } from './keychainAuthStorage';
+import { TEST_SUITE } from '../../../tests/support/testSuite';
 
 let mockCredentials: { username: string; password: string } | false;
 let mockWriteCount: number;

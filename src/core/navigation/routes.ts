@@ -99,6 +99,10 @@ export function useOfficeTabNavigation() {
     screen: Name,
     params?: OfficeTabParams[Name],
   ) {
-    navigation.navigate('OfficeTabs', { screen, params } as NavigatorScreenParams<OfficeTabParams>);
+    navigation.navigate(
+      'OfficeTabs',
+      { screen, params } as NavigatorScreenParams<OfficeTabParams>,
+      { pop: true },
+    );
   };
 }

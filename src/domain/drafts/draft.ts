@@ -10,7 +10,13 @@ export const draftValuesSchema = z.object({
   lightingOk: z.boolean(),
   lightingNote: z.string(),
   deliveryLines: z.array(
-    z.object({ articleId: z.string(), articleName: z.string(), unit: z.string(), unitPrice: z.number().nullable(), quantity: z.string() }),
+    z.object({
+      articleId: z.string(),
+      articleName: z.string(),
+      unit: z.string(),
+      unitPrice: z.number().nullable(),
+      quantity: z.string(),
+    }),
   ),
   counter: z.string(),
   /** The unusual reading that the technician confirmed. A different reading asks again. */
@@ -50,3 +56,14 @@ export type DraftValues = z.infer<typeof draftValuesSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftDeliveryLine = DraftValues['deliveryLines'][number];
 export type AttachedFile = DraftValues['photos'][number];
+
+/** True when the form was opened and nothing was entered. */
+export function isEmptyDraft({ values, deviceCreatedAt }: Draft): boolean {
+  const { activities, deliveryLines, photos, remarks, counter } = values;
+  return (
+    [activities, deliveryLines, photos, remarks, counter].every(entries => entries.length === 0) &&
+    values.powerOk &&
+    values.lightingOk &&
+    values.startAt === deviceCreatedAt
+  );
+}

@@ -1,5 +1,5 @@
 import { calculateMinutes } from '../time/timeOnSite';
-import { resolveEndTime, resolveStartTime } from './visitTime';
+import { getAutomaticEndTime, resolveEndTime, resolveStartTime } from './visitTime';
 
 const BERLIN_WINTER_OFFSET = 60;
 
@@ -43,3 +43,17 @@ it('counts 30 minutes across the end of summer time', () => {
 it('rounds a started minute up', () => {
   expect(calculateMinutes({ startAt: 0, endAt: 60_001 })).toBe(2);
 });
+
+it.each([
+  ['10:28:10', '10:52:40'],
+  ['10:28:40', '10:52:10'],
+])(
+  'counts the 24 minutes that the slip shows for an automatic end, from %s to %s',
+  (start, now) => {
+    const startAt = parseBerlinTime(`2026-11-02T${start}`);
+
+    const endAt = getAutomaticEndTime(startAt, parseBerlinTime(`2026-11-02T${now}`));
+
+    expect(calculateMinutes({ startAt, endAt })).toBe(24);
+  },
+);

@@ -42,3 +42,9 @@ export function resolveStartTime(
   const startAt = setMinuteOfDay(endAt, minuteOfDay, utcOffsetMinutes);
   return endAt - (startAt - DAY_MS) <= MAX_VISIT_MS ? startAt - DAY_MS : startAt;
 }
+
+/** Returns `now`, less up to a minute, so that the minutes equal the difference of the shown times. */
+export function getAutomaticEndTime(startAt: number, now: number): number {
+  const minuteCount = Math.floor(now / MINUTE_MS) - Math.floor(startAt / MINUTE_MS);
+  return Math.min(now, startAt + Math.max(1, minuteCount) * MINUTE_MS);
+}

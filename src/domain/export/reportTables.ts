@@ -25,7 +25,7 @@ export interface ExportedReport {
   texts: ReportTexts;
 }
 
-/** A replaced, voided or mismatching report exports no amount, so the sum of a column is the total. */
+/** A replaced, voided or mismatching report exports no amount, so a sum counts each visit once. */
 function getEffectiveAmount(row: ReportRow, amount: number | null): number | null {
   return isEffectiveReport(row) ? amount : null;
 }

@@ -1,6 +1,6 @@
 import { buildCustomer, buildMachine } from '../../../tests/support/builders';
 import type { Machine } from '../masterData/machine';
-import { isVisitOpenTo, planVisits } from './visitPlan';
+import { isVisitVisibleToUser, planVisits } from './visitPlan';
 
 const WEDNESDAY = '2027-01-06';
 const PREVIOUS_WEDNESDAY_NOON = Date.parse('2026-12-30T12:00Z');
@@ -56,5 +56,5 @@ it.each([
   [null, true],
   ['ben', false],
 ])('shows Anna a machine assigned to %s: %s', (assignedUserId, expected) => {
-  expect(isVisitOpenTo(planMachine({ assignedUserId })[0], 'anna')).toBe(expected);
+  expect(isVisitVisibleToUser(planMachine({ assignedUserId })[0], 'anna')).toBe(expected);
 });

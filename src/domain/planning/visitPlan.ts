@@ -111,6 +111,6 @@ export function formatVisitInterval(machine: Machine): string | null {
 }
 
 /** A technician sees their own machines and the unassigned ones. */
-export function isVisitOpenTo({ machine }: PlannedVisit, userId: string): boolean {
+export function isVisitVisibleToUser({ machine }: PlannedVisit, userId: string): boolean {
   return machine.assignedUserId === null || machine.assignedUserId === userId;
 }

@@ -113,6 +113,10 @@ describe('corrections', () => {
     },
   );
 
+  it('does not revive a voided visit with a later correction', () => {
+    expect(listUnitsSold([{ ...original, voidedAt: 1 }, buildCorrection()])).toEqual([null, null]);
+  });
+
   it('cancels the whole visit when its correction is voided', () => {
     expect(listUnitsSold([original, buildCorrection({ voidedAt: 1 })])).toEqual([null, null]);
   });

@@ -19,7 +19,6 @@ export function getVisitKey({ id, originalReportId, userId, machineId }: ReportR
   return `${userId}/${machineId}/${originalReportId ?? id}`;
 }
 
-/** A voided correction still supersedes: voiding cancels the visit, not only its last version. */
 export function markSupersededVersions<Row extends ReportRow>(summaries: readonly Row[]): Row[] {
   const ascendingVersions = summaries
     .filter(summary => summary.verificationStatus !== 'mismatch')
@@ -33,6 +32,21 @@ export function markSupersededVersions<Row extends ReportRow>(summaries: readonl
     const latestId = latestIdByVisitKey.get(getVisitKey(summary)) ?? null;
     const isSuperseded = summary.verificationStatus !== 'mismatch' && latestId !== summary.id;
     return { ...summary, supersededByReportId: isSuperseded ? latestId : null };
+  });
+}
+
+/** A void cancels every version of the visit, including a correction that arrives after it. */
+function inheritVoids(summaries: readonly ReportSummary[]): ReportSummary[] {
+  const voidedVersionsByVisitKey = new Map(
+    summaries
+      .filter(summary => summary.voidedAt !== null && summary.verificationStatus !== 'mismatch')
+      .map(summary => [getVisitKey(summary), summary]),
+  );
+  return summaries.map(summary => {
+    const voidedVersion = voidedVersionsByVisitKey.get(getVisitKey(summary));
+    return voidedVersion && summary.voidedAt === null
+      ? { ...summary, voidedAt: voidedVersion.voidedAt, voidReason: voidedVersion.voidReason }
+      : summary;
   });
 }
 
@@ -71,7 +85,7 @@ export function reconcileSummariesAfter(
   precedingCounter: number | null,
   summaries: readonly ReportSummary[],
 ): ReportSummary[] {
-  const versions = markSupersededVersions(summaries);
+  const versions = markSupersededVersions(inheritVoids(summaries));
   const counterResults = new Map<string, CounterResult>();
   let lastCounter = precedingCounter;
   for (const visit of listEffectiveVisits(versions)) {

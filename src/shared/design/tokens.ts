@@ -71,7 +71,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as cons
 export const cornerRadius = { button: 6, card: 8, dialog: 12, pill: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
-export const NARROW_PAGE_WIDTH = 720;
+export const MAX_FORM_WIDTH = 720;
 export const FLOATING_SHADOW = '0 8px 28px rgba(23, 16, 12, 0.22)';
 
 /** One family per weight, because Android does not select weights within a bundled family. */

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { getUserMessage } from '../../core/errors/userMessage';
+import { logFailure } from '../../core/errors/logFailure';
+import { getUserMessage, UserFacingError } from '../../core/errors/userMessage';
 import { useSnackbar } from './SnackbarProvider';
 
 /**
@@ -26,6 +27,9 @@ export function useAsyncAction<Parameters extends unknown[]>(
     try {
       await action(...parameters);
     } catch (error) {
+      if (!(error instanceof UserFacingError)) {
+        logFailure('A user action')(error);
+      }
       const showError = errorDisplay === 'inline' ? setErrorMessage : showSnackbar;
       showError(getUserMessage(error));
     } finally {

@@ -31,7 +31,11 @@ export function createSignatureBridge(canvasRef: RefObject<SignatureViewRef | nu
         signature,
         READ_TIMEOUT_MS,
         'The signature couldn’t be read. Please try again.',
-      );
+      ).catch(error => {
+        // Reads time out in order. Left in the queue, this one would take the next read's answer.
+        pendingReads.shift();
+        throw error;
+      });
     },
 
     clearSignature(): void {

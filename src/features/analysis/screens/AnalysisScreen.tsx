@@ -106,7 +106,9 @@ export function AnalysisScreen({ route, navigation: { setParams } }: ScreenProps
           {...listProps}
           table={machineTable}
           describeItem={describeMachineFigures}
-          onItemPress={({ id }) => navigation.navigate('Machine', { machineId: id })}
+          onItemPress={({ id }) =>
+            navigation.navigate('Machine', { machineId: id, ...toPeriodSelection(period) })
+          }
         />
       )}
       {query.rows && !isMachineView && (

@@ -50,7 +50,7 @@ export function AuditTrail() {
       getKey={entry => entry.id}
       renderItem={entry => (
         <ListRow
-          isSentence
+          isTitleMultiline
           title={describeAuditEntry(entry)}
           subtitle={formatDateTime(entry.at, clock.getUtcOffsetMinutes(entry.at))}
           {...describeTarget(entry)}

@@ -45,6 +45,7 @@ export function OpenFlagRow({ item, onResolve, ...rowProps }: OpenFlagRowProps) 
         <Button
           variant={isWide ? 'secondary' : 'link'}
           label="Resolve"
+          accessibilityLabel={`Resolve: ${REPORT_FLAG_NAMES[item.flag]}, ${item.summary.machineQr}`}
           onPress={() => onResolve(item)}
         />
       }

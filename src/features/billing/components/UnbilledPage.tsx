@@ -13,7 +13,7 @@ import { Page, PageToolbar, ToolbarChips } from '../../../shared/components/layo
 import { DataTable } from '../../../shared/components/lists/DataTable';
 import { SortChip } from '../../../shared/components/lists/SortChip';
 import { useSortedTable } from '../../../shared/components/lists/useSortedTable';
-import { SingleDatePicker } from '../../../shared/components/overlays/DatePickers';
+import { DateSheet } from '../../../shared/components/overlays/DateSheet';
 import { MessagePanel } from '../../../shared/components/states/MessagePanel';
 import { Notice } from '../../../shared/components/states/Notice';
 import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
@@ -48,7 +48,13 @@ export function UnbilledPage({ route, navigation: { setParams }, viewControl }: 
   const contents = listBillableContents(previews ?? []);
   const creation = useStatementCreation({ to }, contents, statementIds => {
     showSnackbar(`${formatCount(statementIds.length, 'statement')} created`);
-    setParams({ view: 'statements', period: 'today', from: undefined, to: undefined });
+    setParams({
+      view: 'statements',
+      period: 'today',
+      from: undefined,
+      to: undefined,
+      search: undefined,
+    });
   });
   const createButton = (contents.length > 0 || creation.isRunning) && (
     <Button
@@ -111,7 +117,7 @@ export function UnbilledPage({ route, navigation: { setParams }, viewControl }: 
         <PageQueryFallback query={query} />
       )}
       {isCalendarOpen && (
-        <SingleDatePicker
+        <DateSheet
           title="Bill visits up to"
           value={to}
           onClose={() => setIsCalendarOpen(false)}

@@ -67,7 +67,7 @@ export function StatementPreviewScreen({ route: { params } }: ScreenProps<'State
 
   return (
     <Page
-      isNarrow
+      hasMaxWidth
       title="Statement preview"
       subtitle={params.reportId ? 'One report' : `Visits up to ${formatDate(request.to)}`}
       footer={

@@ -24,14 +24,14 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
   }
   if (!statement) {
     return (
-      <Page isNarrow title="Statement">
+      <Page hasMaxWidth title="Statement">
         <PageQueryFallback query={query} />
       </Page>
     );
   }
   return (
     <Page
-      isNarrow
+      hasMaxWidth
       title={statement.statementNumber}
       subtitle={`Statement of ${formatDate(statement.issueDate)}`}
       actions={

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useCurrentTime } from '../../../core/services/clockHooks';
 import type { DraftValues } from '../../../domain/drafts/draft';
-import { getMinuteOfDay, resolveEndTime, resolveStartTime } from '../../../domain/drafts/visitTime';
+import {
+  getAutomaticEndTime,
+  getMinuteOfDay,
+  resolveEndTime,
+  resolveStartTime,
+} from '../../../domain/drafts/visitTime';
 import {
   countDaysBetween,
   DAY_MS,
@@ -18,7 +23,8 @@ import { SelectBox } from '../../../shared/components/inputs/SelectBox';
 import { Card } from '../../../shared/components/layout/Card';
 import { Column, Row } from '../../../shared/components/layout/Flex';
 import { Section } from '../../../shared/components/layout/Section';
-import { SingleDatePicker, TimeOfDayPicker } from '../../../shared/components/overlays/DatePickers';
+import { DateSheet } from '../../../shared/components/overlays/DateSheet';
+import { TimeSheet } from '../../../shared/components/overlays/TimeSheet';
 import { Notice } from '../../../shared/components/states/Notice';
 import type { DraftForm } from '../data/useDraftForm';
 
@@ -33,7 +39,7 @@ export function TimeSection({ form, utcOffsetMinutes, isResumedAfterPause }: Tim
   const { field: endField, fieldState } = useController({ control: form.control, name: 'endAt' });
   const now = useCurrentTime();
   const startAt = useWatch({ control: form.control, name: 'startAt' });
-  const interval = { startAt, endAt: endField.value ?? now };
+  const interval = { startAt, endAt: endField.value ?? getAutomaticEndTime(startAt, now) };
   const visitDate = toLocalDate(startAt, utcOffsetMinutes);
   const duration = formatDuration(Math.max(0, calculateMinutes(interval)));
   const closePicker = () => setOpenPicker(null);
@@ -93,7 +99,7 @@ export function TimeSection({ form, utcOffsetMinutes, isResumedAfterPause }: Tim
         </Row>
       </Card>
       {openPicker === 'date' && (
-        <SingleDatePicker
+        <DateSheet
           title="Date of the visit"
           value={visitDate}
           onSelect={moveToDate}
@@ -101,7 +107,8 @@ export function TimeSection({ form, utcOffsetMinutes, isResumedAfterPause }: Tim
         />
       )}
       {openPicker === 'start' && (
-        <TimeOfDayPicker
+        <TimeSheet
+          currentValue={getMinuteOfDay(now, utcOffsetMinutes)}
           title="Start"
           value={getMinuteOfDay(startAt, utcOffsetMinutes)}
           onSelect={minute =>
@@ -114,7 +121,8 @@ export function TimeSection({ form, utcOffsetMinutes, isResumedAfterPause }: Tim
         />
       )}
       {openPicker === 'end' && (
-        <TimeOfDayPicker
+        <TimeSheet
+          currentValue={getMinuteOfDay(now, utcOffsetMinutes)}
           title="End"
           value={getMinuteOfDay(interval.endAt, utcOffsetMinutes)}
           onSelect={minute =>

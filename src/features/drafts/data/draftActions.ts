@@ -11,6 +11,7 @@ import {
 } from '../../../domain/drafts/createDraft';
 import {
   draftValuesSchema,
+  isEmptyDraft,
   type AttachedFile,
   type Draft,
   type DraftValues,
@@ -53,21 +54,34 @@ function addDraft(draft: Draft): UserThunk<Promise<string>> {
   };
 }
 
-export function selectOpenDraftId(
+function selectMachineDraft(
   state: UserState,
   { machine, customer }: DraftTarget,
-): string | undefined {
+): Draft | undefined {
   return selectDrafts(state).find(
     ({ subject, correction }) =>
       !correction && subject.machineId === machine.id && subject.customerId === customer.id,
-  )?.id;
+  );
+}
+
+export function selectHasResumableDraft(state: UserState, target: DraftTarget): boolean {
+  const draft = selectMachineDraft(state, target);
+  return draft !== undefined && !isEmptyDraft(draft);
 }
 
 /** Returns the id of the machine's open draft, or of a new one. */
 export function openDraft(target: DraftTarget): UserThunk<Promise<string>> {
-  return async (dispatch, getState, { services }) =>
-    selectOpenDraftId(getState(), target) ??
-    dispatch(addDraft(createDraft(createDraftOrigin(services.clock), target)));
+  return async (dispatch, getState, { services }) => {
+    const draft = selectMachineDraft(getState(), target);
+    if (draft && !isEmptyDraft(draft)) {
+      return draft.id;
+    }
+    if (draft) {
+      // An abandoned draft has an outdated start time and previous reading.
+      await dispatch(deleteDraft(draft.id));
+    }
+    return dispatch(addDraft(createDraft(createDraftOrigin(services.clock), target)));
+  };
 }
 
 /** Returns the draft that corrects `report`, and the count of photos that could not be copied to it. */

@@ -5,6 +5,8 @@ import { useStackNavigation, type ScreenProps } from '../../../core/navigation/r
 import { useServices } from '../../../core/services/servicesContext';
 import { joinNonEmpty } from '../../../domain/common/text';
 import type { Draft, DraftValues } from '../../../domain/drafts/draft';
+import { getAutomaticEndTime } from '../../../domain/drafts/visitTime';
+import { formatDateTime } from '../../../domain/time/timeFormat';
 import { SecondaryText } from '../../../shared/components/basic/AppText';
 import { Button } from '../../../shared/components/basic/Button';
 import { Icon } from '../../../shared/components/basic/Icon';
@@ -57,7 +59,7 @@ function FormIntroduction({
           tone="warning"
           icon="clock-alert-outline"
           title="Check the times"
-          message="This draft was paused for several hours."
+          message={`This draft was started on ${formatDateTime(draft.values.startAt, draft.utcOffsetMinutes)}.`}
         />
       )}
     </Column>
@@ -105,8 +107,8 @@ export function ReportFormScreen({ route }: ScreenProps<'ReportForm'>) {
     { fieldNames: ['photos'], content: <PhotosSection form={form} draftId={draft.id} /> },
   ];
 
-  function openSignatures({ endAt }: DraftValues) {
-    form.setValue('endAt', endAt ?? clock.getTime());
+  function openSignatures({ startAt, endAt }: DraftValues) {
+    form.setValue('endAt', endAt ?? getAutomaticEndTime(startAt, clock.getTime()));
     navigation.navigate('Signatures', { draftId: draft.id });
   }
 

@@ -23,6 +23,7 @@ import { SignerSuggestions } from '../components/SignerSuggestions';
 import { StepPage } from '../components/StepPage';
 import { finishDraft } from '../data/finishDraft';
 import { useDraftSnapshot } from '../data/useDraftSnapshot';
+import { useSystemBackConfirmation } from '../data/useSystemBackConfirmation';
 
 const EMPTY_SIGN_OFF: SignOffInput = {
   customerSignerName: '',
@@ -47,7 +48,9 @@ export function SignaturesScreen({ route }: ScreenProps<'Signatures'>) {
   });
   const signerName = useWatch({ control: form.control, name: 'customerSignerName' });
 
-  async function sealReport(signOff: SignOff) {
+  useSystemBackConfirmation();
+
+  async function submitSignOff(signOff: SignOff) {
     try {
       await dispatch(finishDraft(draft, signOff, { user, company }));
     } catch (error) {
@@ -67,7 +70,7 @@ export function SignaturesScreen({ route }: ScreenProps<'Signatures'>) {
     Keyboard.dismiss();
     form.setValue('customerSignature', (await customerPadRef.current?.readSignature()) ?? null);
     form.setValue('employeeSignature', (await employeePadRef.current?.readSignature()) ?? null);
-    await form.handleSubmit(sealReport, scrollToFirstError)();
+    await form.handleSubmit(submitSignOff, scrollToFirstError)();
   });
 
   function getSignatureProps(name: 'customerSignature' | 'employeeSignature') {

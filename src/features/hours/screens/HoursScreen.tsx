@@ -5,7 +5,7 @@ import { sortByText } from '../../../domain/common/sorting';
 import { sumBy } from '../../../domain/common/sumBy';
 import { buildWorkingDayTable, buildWorkingMonthTable } from '../../../domain/export/hoursTables';
 import { filterReportRows } from '../../../domain/reports/reportFilter';
-import { getMonthEnd } from '../../../domain/time/localTime';
+import { getMonthEnd, getMonthStart } from '../../../domain/time/localTime';
 import { formatRangeForFileName } from '../../../domain/time/period';
 import { formatDuration } from '../../../domain/time/timeFormat';
 import { PeriodChip } from '../../../shared/components/inputs/PeriodChip';
@@ -42,7 +42,10 @@ export function HoursScreen({
   const userId = params?.userId;
   const view = params?.view === 'months' ? 'months' : 'days';
   const period = usePeriod(params, 'thisMonth');
-  const query = useReportRows(period);
+  // A month total always covers the whole month.
+  const range =
+    view === 'days' ? period : { from: getMonthStart(period.from), to: getMonthEnd(period.to) };
+  const query = useReportRows(range);
 
   const days = useMemo(
     () =>
@@ -58,8 +61,11 @@ export function HoursScreen({
   const emptyContent = <EmptyPeriodPanel period={period} onChange={setParams} />;
 
   function buildTables() {
-    const tables = [buildWorkingDayTable(dayTable.items), buildWorkingMonthTable(monthTable.items)];
-    return view === 'days' ? tables : tables.reverse();
+    return [
+      view === 'days'
+        ? buildWorkingDayTable(dayTable.items)
+        : buildWorkingMonthTable(monthTable.items),
+    ];
   }
 
   return (
@@ -74,7 +80,7 @@ export function HoursScreen({
       actions={
         <ExportButtons
           isPrimary
-          baseName={`hours-${formatRangeForFileName(period)}`}
+          baseName={`hours-${formatRangeForFileName(range)}`}
           isDisabled={days.length === 0}
           buildTables={buildTables}
         />

@@ -7,7 +7,7 @@ import { Button } from '../../../shared/components/basic/Button';
 import { Card } from '../../../shared/components/layout/Card';
 import { MessagePanel } from '../../../shared/components/states/MessagePanel';
 import { ENTITY_PRESENTATIONS } from '../../masterData/components/entityPresentations';
-import { useLabelPrinting } from '../../masterData/components/MachineLabels';
+import { useLabelPrinting } from '../../masterData/data/useLabelPrinting';
 import { selectMachines } from '../../masterData/data/masterDataSelectors';
 import { ImportRowList } from './ImportRowList';
 

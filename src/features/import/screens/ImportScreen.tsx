@@ -44,7 +44,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
 
   return (
     <Page
-      isNarrow
+      hasMaxWidth
       title={`Import ${ENTITY_PRESENTATIONS[entityType].title.toLowerCase()}`}
       subtitle={run && joinNonEmpty([run.file.fileName, run.response.sheetName])}
       footer={

@@ -54,7 +54,7 @@ export function MachineHistory({
       return {
         icon: 'swap-horizontal',
         tone: 'neutral',
-        isSentence: true,
+        isTitleMultiline: true,
         title: describeAuditEntry(event),
         subtitle,
       };

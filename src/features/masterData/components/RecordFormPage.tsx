@@ -11,7 +11,7 @@ import type {
 import { FormPage } from '../../../shared/components/layout/FormPage';
 import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
 import { createRecord, updateRecords } from '../data/managerActions';
-import { ActivationCard } from './ActiveState';
+import { ActivationCard } from './ActivationCard';
 import { ENTITY_PRESENTATIONS } from './entityPresentations';
 
 interface RecordFormPageProps<
@@ -60,7 +60,7 @@ export function RecordFormPage<
       form={form}
       submitLabel="Save"
       onSubmit={submitForm}
-      appendix={
+      contentBelowForm={
         record && (
           <ActivationCard
             name={recordName}

@@ -21,7 +21,7 @@ import { useWindowSize } from '../../../shared/design/windowSize';
 import { ExportButtons } from '../../../shared/export/ExportButtons';
 import { useSearchResults } from '../../../shared/hooks/useSearchResults';
 import { selectCustomersById } from '../data/masterDataSelectors';
-import { ACTIVE_STATE_COLUMN, ActiveStatePill } from './ActiveState';
+import { ACTIVE_STATE_COLUMN, ActiveStatePill } from './ActiveStatePill';
 import { ENTITY_PRESENTATIONS } from './entityPresentations';
 import { MasterDataGate } from './MasterDataGate';
 

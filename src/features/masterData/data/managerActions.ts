@@ -24,11 +24,20 @@ export function createRecord<Type extends EntityType>(
   id: string,
   fields: EditableFieldsByEntityType[Type],
 ): UserThunk {
-  return async (dispatch, _getState, context) => {
+  return async (dispatch, getState, context) => {
     assertOnline(context.services.networkStatus);
-    await dispatch(
-      createServerRecord(entityType, { ...createRecordFields(context, id), ...fields }),
+    const record = { ...createRecordFields(context, id), ...fields };
+    await dispatch(createServerRecord(entityType, record));
+    // An earlier attempt that timed out may have arrived, with the values that it had then.
+    const storedRecord = getState().masterData[entityType].records.find(
+      candidate => candidate.id === id,
     );
+    if (
+      storedRecord?.createdBy === record.createdBy &&
+      storedRecord.updatedAt !== record.updatedAt
+    ) {
+      await dispatch(updateServerRecord(entityType, storedRecord, fields));
+    }
   };
 }
 

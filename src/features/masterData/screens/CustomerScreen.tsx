@@ -18,7 +18,7 @@ import { MessagePanel } from '../../../shared/components/states/MessagePanel';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { describeReportRow } from '../../reports/components/reportColumns';
 import { useCompanyQueries } from '../../session/data/useCompanyQueries';
-import { ActiveStatePill } from '../components/ActiveState';
+import { ActiveStatePill } from '../components/ActiveStatePill';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { selectCustomersById, selectMachines } from '../data/masterDataSelectors';
 

@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/basic/Button';
 import { HeaderButton } from '../../../shared/components/layout/HeaderButton';
 import { TwoLineCell } from '../../../shared/components/lists/TableCells';
 import type { TableColumn } from '../../../shared/components/lists/tableColumns';
-import { useLabelPrinting } from '../components/MachineLabels';
+import { useLabelPrinting } from '../data/useLabelPrinting';
 import { RecordListPage } from '../components/RecordListPage';
 import { selectCustomersById, selectMachines } from '../data/masterDataSelectors';
 

@@ -24,7 +24,7 @@ import { VisitChart } from '../../analysis/components/VisitChart';
 import { useCompanyQueries } from '../../session/data/useCompanyQueries';
 import { useCompanyUsers } from '../../users/data/useCompanyUsers';
 import { MachineHistory } from '../components/MachineHistory';
-import { MachineLabelCard } from '../components/MachineLabels';
+import { MachineLabelCard } from '../components/MachineLabelCard';
 import { MissingRecordPage } from '../components/MissingRecordPage';
 import { selectCustomersById, selectMachinesById } from '../data/masterDataSelectors';
 

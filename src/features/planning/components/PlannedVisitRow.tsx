@@ -53,7 +53,7 @@ export function PlannedVisitRow({
       />
       <Column flex={1}>
         <ListRow
-          isSentence
+          isTitleMultiline
           title={machine.qrCode}
           subtitle={joinNonEmpty([machine.model, machine.location])}
           detail={isLarge ? null : joinNonEmpty(facts)}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { joinNonEmpty } from '../../../domain/common/text';
-import { isDueByEndOfWeek, isVisitOpenTo } from '../../../domain/planning/visitPlan';
+import { isDueByEndOfWeek, isVisitVisibleToUser } from '../../../domain/planning/visitPlan';
 import { Button } from '../../../shared/components/basic/Button';
 import { SegmentedControl } from '../../../shared/components/inputs/SegmentedControl';
 import { Page, PageToolbar } from '../../../shared/components/layout/Page';
@@ -28,7 +28,7 @@ export function DueScreen() {
   const visits = useMemo(
     () =>
       allVisits.filter(
-        visit => isVisitOpenTo(visit, userId) && isDueByEndOfWeek(visit) === isThisWeek,
+        visit => isVisitVisibleToUser(visit, userId) && isDueByEndOfWeek(visit) === isThisWeek,
       ),
     [allVisits, userId, isThisWeek],
   );
@@ -50,7 +50,7 @@ export function DueScreen() {
           renderCustomerAction={customer => <ContactLinks customer={customer} />}
           renderVisit={visit => (
             <ListRow
-              isSentence
+              isTitleMultiline
               title={visit.machine.qrCode}
               subtitle={joinNonEmpty([visit.machine.model, visit.machine.location])}
               badge={<DuePill visit={visit} />}

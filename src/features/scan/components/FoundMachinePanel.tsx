@@ -1,10 +1,11 @@
 import { useStackNavigation } from '../../../core/navigation/routes';
+import { useToday } from '../../../core/services/clockHooks';
 import { useUserDispatch, useUserSelector } from '../../../core/store/storeHooks';
 import { formatNumber } from '../../../domain/common/numberFormat';
 import { joinNonEmpty } from '../../../domain/common/text';
 import type { Customer } from '../../../domain/masterData/customer';
 import { getLastVisitDate, type Machine } from '../../../domain/masterData/machine';
-import { formatShortDate } from '../../../domain/time/timeFormat';
+import { formatRecentDate } from '../../../domain/time/timeFormat';
 import { Button } from '../../../shared/components/basic/Button';
 import { StatusPill } from '../../../shared/components/basic/StatusPill';
 import { InsetPanel } from '../../../shared/components/layout/Card';
@@ -13,7 +14,7 @@ import { KeyValueRow } from '../../../shared/components/layout/KeyValueRow';
 import { ListRowContent } from '../../../shared/components/lists/ListRow';
 import { Notice } from '../../../shared/components/states/Notice';
 import { useAsyncAction } from '../../../shared/feedback/useAsyncAction';
-import { selectOpenDraftId } from '../../drafts/data/draftActions';
+import { selectHasResumableDraft } from '../../drafts/data/draftActions';
 import { useStartReport } from '../../drafts/data/useStartReport';
 import { selectCustomersById } from '../../masterData/data/masterDataSelectors';
 import { enqueueReassignment } from '../../masterData/data/technicianActions';
@@ -26,6 +27,7 @@ interface FoundMachineProps {
 
 function LastVisitPanel({ machine }: { machine: Machine }) {
   const { lastVisit, lastCounter } = machine;
+  const today = useToday();
   const lastVisitDate = getLastVisitDate(machine);
   return (
     <InsetPanel>
@@ -34,7 +36,7 @@ function LastVisitPanel({ machine }: { machine: Machine }) {
         label="Last visit"
         value={
           lastVisitDate
-            ? joinNonEmpty([formatShortDate(lastVisitDate), lastVisit?.userName])
+            ? joinNonEmpty([formatRecentDate(lastVisitDate, today), lastVisit?.userName])
             : 'None yet'
         }
       />
@@ -53,8 +55,8 @@ function MachineActions({ machine, chosenCustomer }: FoundMachineProps) {
   const dispatch = useUserDispatch();
   const startReport = useStartReport();
   const owner = useUserSelector(selectCustomersById).get(machine.customerId);
-  const hasDraft = useUserSelector(state =>
-    Boolean(owner && selectOpenDraftId(state, { machine, customer: owner })),
+  const hasDraft = useUserSelector(
+    state => owner && selectHasResumableDraft(state, { machine, customer: owner }),
   );
   const start = useAsyncAction(async (customer: Customer) => {
     if (customer.id !== machine.customerId) {

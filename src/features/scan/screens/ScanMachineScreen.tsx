@@ -49,9 +49,7 @@ export function ScanMachineScreen({ route }: ScreenProps<'ScanMachine'>) {
     const matches = findMachines(machines, activeQuery);
     return (
       <>
-        {matches.length === 0 && (
-          <UnknownCodePanel code={activeQuery.text} customerId={customer?.id} />
-        )}
+        {matches.length === 0 && <UnknownCodePanel query={activeQuery} customerId={customer?.id} />}
         {matches.length === 1 && (
           <FoundMachinePanel machine={matches[0]} chosenCustomer={customer} />
         )}

@@ -64,7 +64,9 @@ function WideHeadline() {
         <Logo size={48} />
         <AppText variant="pageTitle">Brewslip</AppText>
       </Row>
-      <AppText variant={isDesktop ? 'display' : 'figure'}>Service reports, signed on site.</AppText>
+      <AppText variant={isDesktop ? 'display' : 'figure'}>
+        {'Service reports,\nsigned on site.'}
+      </AppText>
       <AppText>Every visit arrives sealed and verified, ready to analyse, plan and bill.</AppText>
     </Column>
   );

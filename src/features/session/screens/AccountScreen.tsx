@@ -28,7 +28,7 @@ export function AccountScreen() {
   });
 
   return (
-    <Page isNarrow level={user.role === 'manager' ? 'section' : 'tab'} title="Account">
+    <Page hasMaxWidth level={user.role === 'manager' ? 'section' : 'tab'} title="Account">
       <PageScrollView>
         <Card>
           <Row gap="lg">

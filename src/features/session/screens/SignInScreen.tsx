@@ -54,6 +54,7 @@ export function SignInScreen() {
         icon="lock-outline"
         autoCapitalize="none"
         autoComplete="current-password"
+        autoCorrect={false}
         enterKeyHint="go"
         secureTextEntry={!isPasswordVisible}
         onSubmitEditing={() => signIn.runAction()}

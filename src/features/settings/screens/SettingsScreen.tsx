@@ -17,7 +17,7 @@ import { ListCard } from '../../../shared/components/layout/Card';
 import { FormPage } from '../../../shared/components/layout/FormPage';
 import { ListRow } from '../../../shared/components/lists/ListRow';
 import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
-import { ActiveStatePill } from '../../masterData/components/ActiveState';
+import { ActiveStatePill } from '../../masterData/components/ActiveStatePill';
 import { useProfile } from '../../session/data/sessionContext';
 
 /** Statements round to hundredths, so only currencies with two decimals are offered. */
@@ -73,7 +73,7 @@ export function SettingsScreen() {
       form={form}
       submitLabel="Save"
       onSubmit={saveProfile}
-      appendix={
+      contentBelowForm={
         <ListCard>
           <ListRow
             icon="card-account-details-star-outline"

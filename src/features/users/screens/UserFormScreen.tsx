@@ -21,7 +21,7 @@ import { NotFoundPage } from '../../../shared/components/states/NotFoundPage';
 import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
 import { useAsyncAction } from '../../../shared/feedback/useAsyncAction';
-import { ActivationCard } from '../../masterData/components/ActiveState';
+import { ActivationCard } from '../../masterData/components/ActivationCard';
 import { EmailField } from '../../session/components/EmailField';
 import { sendPasswordEmail } from '../../session/data/sendPasswordEmail';
 import { useCompanyUsers } from '../data/useCompanyUsers';
@@ -115,7 +115,7 @@ function UserEditForm({ user }: { user: User }) {
       form={form}
       submitLabel="Save"
       onSubmit={saveUser}
-      appendix={
+      contentBelowForm={
         <>
           <ListCard>
             <ListRow

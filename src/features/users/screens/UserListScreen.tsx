@@ -13,7 +13,7 @@ import { NoMatchPanel } from '../../../shared/components/states/MessagePanel';
 import { PageQueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useWindowSize } from '../../../shared/design/windowSize';
 import { useSearchResults } from '../../../shared/hooks/useSearchResults';
-import { ACTIVE_STATE_COLUMN, ActiveStatePill } from '../../masterData/components/ActiveState';
+import { ACTIVE_STATE_COLUMN, ActiveStatePill } from '../../masterData/components/ActiveStatePill';
 import { useCompanyUsers } from '../data/useCompanyUsers';
 
 const COLUMNS: TableColumn<User>[] = [

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { cornerRadius, TOUCH_TARGET_SIZE, type ColorName } from '../../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -7,18 +8,32 @@ interface IconButtonProps extends Pick<TouchableProps, 'style' | 'disabled'> {
   icon: IconName;
   label: string;
   color?: ColorName;
+  isBusy?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ icon, label, color, style, disabled, onPress }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  color,
+  style,
+  disabled,
+  isBusy,
+  onPress,
+}: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       onPress={() => onPress()}
       style={[styles.button, disabled && styles.disabled, style]}
     >
-      <Icon name={icon} size={24} color={color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size={20} />
+      ) : (
+        <Icon name={icon} size={24} color={color} />
+      )}
     </Touchable>
   );
 }

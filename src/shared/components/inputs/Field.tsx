@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useErrorAnnouncement } from '../../feedback/useErrorAnnouncement';
 import { AppText, SecondaryText } from '../basic/AppText';
 import { Icon } from '../basic/Icon';
 import { Column, Row } from '../layout/Flex';
@@ -10,6 +11,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useErrorAnnouncement(message);
   if (!message) {
     return null;
   }

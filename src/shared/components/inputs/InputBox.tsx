@@ -10,6 +10,8 @@ import {
 } from '../../design/tokens';
 import { Icon, type IconName } from '../basic/Icon';
 
+const NUMBER_PAD_MODES: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
+
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
@@ -50,6 +52,10 @@ export function InputBox({
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.accent}
+        // An iOS number pad has a Done button only with this hint.
+        enterKeyHint={NUMBER_PAD_MODES.includes(props.inputMode) ? 'done' : undefined}
+        // iOS scrolls the page to a multi-line field only if the field does not scroll itself.
+        scrollEnabled={false}
         {...props}
         style={[
           styles.input,

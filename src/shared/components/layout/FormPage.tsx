@@ -18,16 +18,16 @@ interface FormPageProps<Values extends FieldValues, Output>
   submitLabel: string;
   onSubmit(output: Output): Promise<void>;
   /** Content below the form, such as a deactivation control. */
-  appendix?: ReactNode;
+  contentBelowForm?: ReactNode;
 }
 
 /** A page for one form. It shows a failed save and asks before typed text is discarded. */
 export function FormPage<Values extends FieldValues, Output>(props: FormPageProps<Values, Output>) {
-  const { form, submitLabel, onSubmit, appendix, children, ...headerProps } = props;
+  const { form, submitLabel, onSubmit, contentBelowForm, children, ...headerProps } = props;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { isWide, isDesktop } = useWindowSize();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
 
   async function saveForm(output: Output) {
@@ -59,9 +59,12 @@ export function FormPage<Values extends FieldValues, Output>(props: FormPageProp
     }
   });
 
+  // The invalid field can be scrolled out of view.
+  const failureMessage =
+    Object.keys(errors).length > 0 ? 'Check the marked fields.' : submission.errorMessage;
   const submitControls = (
     <Column gap="sm" flex={isWide ? undefined : 1}>
-      {submission.errorMessage ? <Notice tone="error" message={submission.errorMessage} /> : null}
+      {failureMessage ? <Notice tone="error" message={failureMessage} /> : null}
       <Button
         isExpanded
         label={submitLabel}
@@ -72,7 +75,7 @@ export function FormPage<Values extends FieldValues, Output>(props: FormPageProp
   );
 
   return (
-    <Page isNarrow {...headerProps} footer={!isWide && submitControls}>
+    <Page hasMaxWidth {...headerProps} footer={!isWide && submitControls}>
       <PageScrollView>
         <Card>
           <Column gap="lg">
@@ -82,7 +85,7 @@ export function FormPage<Values extends FieldValues, Output>(props: FormPageProp
             {isWide && submitControls}
           </Column>
         </Card>
-        {appendix}
+        {contentBelowForm}
       </PageScrollView>
     </Page>
   );

@@ -12,7 +12,8 @@ export function HeaderButton(props: ButtonProps & { icon: IconName }) {
     <IconButton
       icon={props.icon}
       label={props.label}
-      disabled={props.isDisabled || props.isBusy}
+      disabled={props.isDisabled}
+      isBusy={props.isBusy}
       onPress={props.onPress}
     />
   );

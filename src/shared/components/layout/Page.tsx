@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../design/palette';
-import { NARROW_PAGE_WIDTH, spacing } from '../../design/tokens';
+import { MAX_FORM_WIDTH, spacing } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
 import { Row } from './Flex';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -11,10 +11,10 @@ interface PageProps extends PageHeaderProps, PropsWithChildren {
   /** The main actions, fixed above the safe area and the keyboard. */
   footer?: ReactNode;
   /** Keeps a form at a readable width on wide screens. */
-  isNarrow?: boolean;
+  hasMaxWidth?: boolean;
 }
 
-export function Page({ footer, isNarrow, children, ...headerProps }: PageProps) {
+export function Page({ footer, hasMaxWidth, children, ...headerProps }: PageProps) {
   const styles = useStyles();
   const { gutter, isWide } = useWindowSize();
   const safeAreaBottom = useSafeAreaInsets().bottom;
@@ -24,7 +24,7 @@ export function Page({ footer, isNarrow, children, ...headerProps }: PageProps) 
     <View
       style={[
         styles.page,
-        isNarrow && styles.narrowPage,
+        hasMaxWidth && styles.limitedWidth,
         !footer && { paddingBottom: bottomInset },
       ]}
     >
@@ -91,7 +91,7 @@ export function ToolbarChips({ children }: PropsWithChildren) {
 
 const useStyles = createStyleHook(palette => ({
   page: { flex: 1, width: '100%' },
-  narrowPage: { maxWidth: NARROW_PAGE_WIDTH, alignSelf: 'center' },
+  limitedWidth: { maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: palette.divider },
   phoneFooter: { backgroundColor: palette.card },

@@ -10,7 +10,7 @@ import { Column, Row } from '../layout/Flex';
 export interface ListRowContentProps {
   title: string;
   /** Sets the title in regular weight and lets it wrap. */
-  isSentence?: boolean;
+  isTitleMultiline?: boolean;
   subtitle?: string | null;
   /** A third line that wraps. It takes the colour of an error when `tone` is "error". */
   detail?: string | null;
@@ -24,7 +24,7 @@ export interface ListRowContentProps {
 
 export function ListRowContent({
   title,
-  isSentence,
+  isTitleMultiline,
   subtitle,
   detail,
   icon,
@@ -39,8 +39,8 @@ export function ListRowContent({
       <Column flex={1}>
         <Row justify="space-between">
           <AppText
-            variant={isSentence ? 'navigation' : 'heading'}
-            numberOfLines={isSentence ? undefined : 1}
+            variant={isTitleMultiline ? 'navigation' : 'heading'}
+            numberOfLines={isTitleMultiline ? undefined : 1}
           >
             {title}
           </AppText>

@@ -21,7 +21,7 @@ export interface Option<Value> {
   description?: string | null;
 }
 
-interface OptionSheetProps<Value> extends SheetProps {
+interface OptionListProps<Value> {
   options: readonly Option<Value>[];
   selectedValue?: Value;
   onSelect(value: Value): void;
@@ -32,8 +32,7 @@ function getOptionText(option: Option<unknown>): string {
 }
 
 /** A list to pick one value from. A long list gets a search field. */
-export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
-  const { options, selectedValue, onSelect, children, ...sheetProps } = props;
+export function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>) {
   const { controlHeight, isDesktop } = useWindowSize();
   const [query, setQuery] = useState('');
   const matchingOptions = useSearchResults(options, getOptionText, query);
@@ -49,7 +48,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
     return (
       <Touchable
         feedback="fill"
-        accessibilityState={{ selected: isSelected }}
+        accessibilityHint={isSelected ? 'Selected' : undefined}
         style={[styles.option, { minHeight: rowHeight }]}
         onPress={() => onSelect(item.value)}
       >
@@ -67,7 +66,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <>
       {isSearchable && (
         <View style={styles.search}>
           <SearchField
@@ -93,7 +92,19 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
           }
         />
       </View>
-      {children}
+    </>
+  );
+}
+
+export function OptionSheet<Value>({
+  title,
+  anchor,
+  onClose,
+  ...listProps
+}: OptionListProps<Value> & SheetProps) {
+  return (
+    <Sheet title={title} anchor={anchor} onClose={onClose}>
+      <OptionList {...listProps} />
     </Sheet>
   );
 }

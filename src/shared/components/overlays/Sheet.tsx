@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
+  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -10,11 +11,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../design/palette';
-import { cornerRadius, FLOATING_SHADOW, NARROW_PAGE_WIDTH, spacing } from '../../design/tokens';
+import { cornerRadius, FLOATING_SHADOW, MAX_FORM_WIDTH, spacing } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
 import { AppText } from '../basic/AppText';
 import { IconButton } from '../basic/IconButton';
-import { Column, Row } from '../layout/Flex';
+import { Row } from '../layout/Flex';
 
 const POPOVER_WIDTH = 340;
 const MIN_POPOVER_HEIGHT = 320;
@@ -99,9 +100,13 @@ export function Sheet({ title, onClose, anchor, children }: SheetProps) {
 /** The padded body of a `Sheet` that holds text, fields and buttons. */
 export function SheetBody({ children }: PropsWithChildren) {
   return (
-    <Column gap="lg" style={useStyles().body}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().body}
+    >
       {children}
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -112,7 +117,7 @@ const useStyles = createStyleHook(palette => ({
   surface: {
     zIndex: 1,
     width: '100%',
-    maxWidth: NARROW_PAGE_WIDTH,
+    maxWidth: MAX_FORM_WIDTH,
     flexShrink: 1,
     overflow: 'hidden',
     backgroundColor: palette.card,
@@ -127,5 +132,5 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.divider,
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
-  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../design/palette';
 import { cornerRadius, spacing, TONES, type Tone } from '../../design/tokens';
+import { useErrorAnnouncement } from '../../feedback/useErrorAnnouncement';
 import { AppText } from '../basic/AppText';
 import { Icon, type IconName } from '../basic/Icon';
 import { Column, Row } from '../layout/Flex';
@@ -29,6 +30,7 @@ export function Notice({
   message,
   children,
 }: NoticeProps) {
+  useErrorAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   const { color, fill } = TONES[tone];
   return (
     <Column gap="md" style={[styles.notice, { backgroundColor: usePalette()[fill] }]}>

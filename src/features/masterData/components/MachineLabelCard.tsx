@@ -1,29 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { logFailure } from '../../../core/errors/logFailure';
-import { useServices } from '../../../core/services/servicesContext';
-import { sortByText } from '../../../domain/common/sorting';
-import { renderLabelsHtml } from '../../../domain/documents/labelsHtml';
 import type { Machine } from '../../../domain/masterData/machine';
 import { AppText, SecondaryText } from '../../../shared/components/basic/AppText';
 import { Button } from '../../../shared/components/basic/Button';
 import { Card } from '../../../shared/components/layout/Card';
 import { Column, Row } from '../../../shared/components/layout/Flex';
 import { cornerRadius, lightPalette } from '../../../shared/design/tokens';
-import { useAsyncAction } from '../../../shared/feedback/useAsyncAction';
 import { useProfile } from '../../session/data/sessionContext';
-
-export function useLabelPrinting() {
-  const { pdfExporter } = useServices();
-  const companyName = useProfile().company.name;
-  return useAsyncAction(async (machines: readonly Machine[]) => {
-    const html = renderLabelsHtml({
-      companyName,
-      machines: sortByText(machines, machine => machine.qrCode),
-    });
-    await pdfExporter.exportPdf({ baseName: 'machine-labels', html });
-  });
-}
+import { useLabelPrinting } from '../data/useLabelPrinting';
 
 export function MachineLabelCard({ machine }: { machine: Machine }) {
   const printing = useLabelPrinting();

@@ -1,27 +1,9 @@
 import { Button } from '../../../shared/components/basic/Button';
-import { StatusPill } from '../../../shared/components/basic/StatusPill';
 import { ListCard } from '../../../shared/components/layout/Card';
 import { ListRow } from '../../../shared/components/lists/ListRow';
-import type { TableColumn } from '../../../shared/components/lists/tableColumns';
 import { useConfirmation } from '../../../shared/feedback/ConfirmationProvider';
 import { useSnackbar } from '../../../shared/feedback/SnackbarProvider';
 import { useAsyncAction } from '../../../shared/feedback/useAsyncAction';
-
-export function ActiveStatePill({ active }: { active: boolean }) {
-  return active ? (
-    <StatusPill tone="success" icon="check" label="Active" />
-  ) : (
-    <StatusPill tone="neutral" icon="archive-outline" label="Deactivated" />
-  );
-}
-
-export const ACTIVE_STATE_COLUMN: TableColumn<{ active: boolean }> = {
-  key: 'status',
-  header: 'Status',
-  width: 112,
-  getValue: record => (record.active ? 0 : 1),
-  renderCell: record => <ActiveStatePill active={record.active} />,
-};
 
 interface ActivationCardProps {
   name: string;
