@@ -6,7 +6,6 @@ const PHONE_TRANSFORMED_PACKAGES = [
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   '@firebase/(?!firestore)[^/]*',
-  'color[^/]*',
   'firebase',
   'immer',
   'react-redux',
@@ -17,8 +16,6 @@ const roots = ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev', '<ro
 
 module.exports = {
   testTimeout: 90_000,
-  // Most tests wait for the emulators, so two cores run two workers.
-  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
     {
       displayName: 'node',

@@ -24,7 +24,10 @@ function defineSuite(name: string, projectId: string, portOffset: number) {
 export type EmulatorSuite = ReturnType<typeof defineSuite>;
 
 export const DEV_SUITE = defineSuite('dev', 'demo-brewslip', 0);
-export const TEST_SUITE = defineSuite('test', 'demo-brewslip-test', 10);
+/** One per Jest worker: in a shared emulator, one test's listeners can fail another's writes. */
+export const TEST_SUITES = [1, 2, 3].map(number =>
+  defineSuite(`test-${number}`, `demo-brewslip-test-${number}`, 10 + number),
+);
 export const BENCH_SUITE = defineSuite('bench', 'demo-brewslip-bench', 20);
 export const SCREENSHOT_SUITE = defineSuite('screenshots', 'demo-brewslip-screenshots', 30);
 

@@ -1,15 +1,13 @@
-import { seedDemoData } from '../dev/demo/seedDemoData';
-import { TEST_SUITE } from '../dev/emulatorSuites';
+import { availableParallelism } from 'node:os';
+import { TEST_SUITES } from '../dev/emulatorSuites';
 import { runCommand } from './lib/childProcesses';
 import { runMain } from './lib/commandLine';
-import { runWithEmulators } from './lib/emulators';
+import { runWithEmulatorSuites } from './lib/emulators';
 import { getChromiumPath } from './lib/prerequisites';
 
 runMain(async () => {
-  const environment = { CHROMIUM_PATH: getChromiumPath() };
-  return runWithEmulators(TEST_SUITE, async () => {
-    // Seeding pauses the triggers, so it cannot run beside other tests.
-    await seedDemoData(TEST_SUITE);
-    return runCommand('jest', process.argv.slice(2), environment);
-  });
+  const environment = { CHROMIUM_PATH: getChromiumPath(), METADATA_SERVER_DETECTION: 'none' };
+  const suites = TEST_SUITES.slice(0, availableParallelism());
+  const jestArguments = [`--maxWorkers=${suites.length}`, ...process.argv.slice(2)];
+  return runWithEmulatorSuites(suites, () => runCommand('jest', jestArguments, environment));
 });

@@ -2,14 +2,14 @@ import {
   BENCH_SUITE,
   DEV_SUITE,
   SCREENSHOT_SUITE,
-  TEST_SUITE,
+  TEST_SUITES,
   type EmulatorSuite,
 } from '../emulatorSuites';
 
 /** The EMULATOR_SUITE environment variable at build time; see vite.config.mts in this directory. */
 declare const __EMULATOR_SUITE__: string;
 
-const SUITES = [DEV_SUITE, TEST_SUITE, BENCH_SUITE, SCREENSHOT_SUITE];
+const SUITES = [DEV_SUITE, ...TEST_SUITES, BENCH_SUITE, SCREENSHOT_SUITE];
 
 export function getSelectedSuite(): EmulatorSuite {
   const suite = SUITES.find(({ name }) => name === __EMULATOR_SUITE__);

@@ -2,7 +2,12 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { EMULATOR_HOST, getAdminEnvironment, type EmulatorSuite } from '../../dev/emulatorSuites';
 import firebaseConfig from '../../firebase.json';
-import { runRequiredCommand, startServerProcess, waitForShutdownSignal } from './childProcesses';
+import {
+  runRequiredCommand,
+  startServerProcess,
+  waitForShutdownSignal,
+  type ServerProcess,
+} from './childProcesses';
 import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites';
 
 const INTERRUPTED_EXIT_CODE = 130;
@@ -39,24 +44,10 @@ function writeSuiteConfig({ name, ports }: EmulatorSuite): string {
   return configPath;
 }
 
-/**
- * Starts `suite`, points the Admin SDK at it, runs `task` and stops the suite. Returns the exit
- * code of `task`, or 130 when a signal interrupts it.
- */
-export async function runWithEmulators(
-  suite: EmulatorSuite,
-  task: () => Promise<number>,
-  { persistData = false } = {},
-): Promise<number> {
-  assertEmulatorPrerequisites();
-  await assertPortsFree(suite.ports);
-  await runRequiredCommand(process.execPath, ['functions/bundle.js']);
-
+function startSuite(suite: EmulatorSuite, persistData: boolean): ServerProcess {
   const suiteDirectory = getSuiteDirectory(suite);
   mkdirSync(suiteDirectory, { recursive: true });
-  console.log('Starting the Firebase emulators…');
-  const interruption = waitForShutdownSignal().then(() => INTERRUPTED_EXIT_CODE);
-  const emulators = startServerProcess({
+  return startServerProcess({
     name: 'The Firebase emulator suite',
     command: 'firebase',
     commandArguments: [
@@ -71,11 +62,41 @@ export async function runWithEmulators(
     logPath: path.join(suiteDirectory, 'emulators.log'),
     readyText: 'All emulators ready',
   });
-  Object.assign(process.env, getAdminEnvironment(suite));
+}
 
+/**
+ * Starts `suites`, runs `task` and stops them. Returns the exit code of `task`, or 130 when a
+ * signal interrupts it.
+ */
+export async function runWithEmulatorSuites(
+  suites: EmulatorSuite[],
+  task: () => Promise<number>,
+  { persistData = false } = {},
+): Promise<number> {
+  assertEmulatorPrerequisites();
+  await Promise.all(suites.map(suite => assertPortsFree(suite.ports)));
+  await runRequiredCommand(process.execPath, ['functions/bundle.js']);
+
+  console.log('Starting the Firebase emulators…');
+  const interruption = waitForShutdownSignal().then(() => INTERRUPTED_EXIT_CODE);
+  const servers = suites.map(suite => startSuite(suite, persistData));
   try {
-    return await Promise.race([emulators.ready.then(task), emulators.failure, interruption]);
+    const result = Promise.all(servers.map(server => server.ready)).then(task);
+    return await Promise.race([result, interruption, ...servers.map(server => server.failure)]);
   } finally {
-    await emulators.stop();
+    await Promise.all(servers.map(server => server.stop()));
   }
+}
+
+/** Runs `task` with one suite, at which it also points the Admin SDK. */
+export function runWithEmulators(
+  suite: EmulatorSuite,
+  task: () => Promise<number>,
+  options?: { persistData: boolean },
+): Promise<number> {
+  function runTask() {
+    Object.assign(process.env, getAdminEnvironment(suite));
+    return task();
+  }
+  return runWithEmulatorSuites([suite], runTask, options);
 }

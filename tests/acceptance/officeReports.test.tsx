@@ -92,7 +92,7 @@ it('resolves a fault and records the note in the audit trail', async () => {
     lightingNote: 'Tube flickers',
   });
 
-  await tapControls('Menu', /Needs attention/, 'Resolve');
+  await tapControls(/^Menu/, /Needs attention/, /^Resolve/);
   await typeText('Note', 'Tube ordered');
   await tapControl('Mark as resolved');
   await screen.findByText('Marked as resolved');

@@ -151,6 +151,27 @@ describe('a draft', () => {
     expect(await findLabelledValue('Time')).toHaveTextContent(/14:00–14:25/);
   });
 
+  it('starts afresh when nothing had been entered', async () => {
+    const phone = await startDraftAt('2026-03-02T08:00:00Z');
+    await tapControl('Back');
+
+    phone.clock.advanceTime(3 * HOUR_MS);
+    await openReportForm(phone);
+
+    expect(screen.getByLabelText('Start: 11:00')).toBeOnTheScreen();
+  });
+
+  it('records 30 minutes for an end set to 00:20 after a start at 23:50', async () => {
+    await startDraftAt('2026-03-02T23:50:00Z');
+
+    await tapControl(/^End:/);
+    await typeText('Hour', '0');
+    await typeText('Minute', '20');
+    await tapControl('Apply');
+
+    expect(screen.getByText('30 min')).toBeOnTheScreen();
+  });
+
   it('is deleted with its photos after a confirmation', async () => {
     const { phone } = await setUpReportForm();
     await tapControls('Add photo', 'Take photo', 'Back');

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { confirmPasswordReset, signInWithEmailAndPassword } from 'firebase/auth';
-import { getAdminEnvironment, TEST_SUITE } from '../../dev/emulatorSuites';
+import { getAdminEnvironment } from '../../dev/emulatorSuites';
 import {
   DEFAULT_ACTIVITY_LABELS,
   type ActivityType,
@@ -10,6 +10,7 @@ import {
 import { createClient, TEST_PASSWORD } from '../support/emulatorAccounts';
 import { listDocuments, readDocument } from '../support/emulatorDatabase';
 import { createTestCompany } from '../support/testCompany';
+import { TEST_SUITE } from '../support/testSuite';
 
 async function runAdmin(
   commandArguments: string[],

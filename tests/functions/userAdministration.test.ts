@@ -5,7 +5,6 @@ import {
   sendPasswordResetEmail,
 } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
-import { TEST_SUITE } from '../../dev/emulatorSuites';
 import type { User } from '../../src/domain/company/user';
 import type { InviteUserRequest } from '../../src/domain/requests/userAdministration';
 import {
@@ -17,6 +16,7 @@ import {
 import { listDocuments, readDocument } from '../support/emulatorDatabase';
 import { createTestCompany } from '../support/testCompany';
 import { createAdministrationClient, createAdministrationFixture } from './administrationClient';
+import { TEST_SUITE } from '../support/testSuite';
 
 function buildInvitation(email = `${randomUUID()}@example.com`): InviteUserRequest {
   return { email, displayName: 'Ben Kaya', role: 'technician' };
@@ -103,6 +103,15 @@ describe('inviteUser', () => {
 });
 
 describe('updateUser', () => {
+  it('unassigns the machines of a deactivated technician', async () => {
+    const { company, updateUser } = await createAdministrationFixture();
+    const machine = await company.addMachine({ assignedUserId: company.technician.id });
+
+    await updateUser({ userId: company.technician.id, active: false });
+
+    expect(await readDocument('machines', machine.id)).toMatchObject({ assignedUserId: null });
+  });
+
   it.each([
     ['userRenamed', {}, { displayName: 'Anna Berg' }],
     ['userRoleChanged', {}, { role: 'manager' }],

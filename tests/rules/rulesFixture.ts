@@ -9,7 +9,7 @@ import {
   setLogLevel,
   type Firestore,
 } from 'firebase/firestore';
-import { EMULATOR_HOST, TEST_SUITE } from '../../dev/emulatorSuites';
+import { EMULATOR_HOST } from '../../dev/emulatorSuites';
 import { getErrorCode } from '../../src/core/errors/userMessage';
 import { toDocumentData } from '../../src/core/firebase/documentData';
 import type { Company } from '../../src/domain/company/company';
@@ -25,6 +25,7 @@ import {
 import type { EntityType } from '../../src/domain/masterData/entityTypes';
 import { registerCleanup } from '../support/cleanup';
 import { writeDocument } from '../support/emulatorDatabase';
+import { TEST_SUITE } from '../support/testSuite';
 
 // The SDK logs every refused write, and refusals are what these tests provoke.
 setLogLevel('silent');

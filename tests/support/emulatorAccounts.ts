@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { createEmulatorSettings } from '../../dev/emulatorSettings';
-import { EMULATOR_HOST, TEST_SUITE } from '../../dev/emulatorSuites';
+import { EMULATOR_HOST } from '../../dev/emulatorSuites';
 import { initializeFirebase } from '../../src/core/firebase/initializeFirebase';
 import type { FirebaseServices } from '../../src/core/services/appServices';
 import type { User } from '../../src/domain/company/user';
 import { registerCleanup } from './cleanup';
+import { TEST_SUITE } from './testSuite';
 
 export const TEST_PASSWORD = 'test-password';
 export const AUTH_EMULATOR_URL = `http://${EMULATOR_HOST}:${TEST_SUITE.ports.auth}`;

@@ -1,6 +1,5 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { createEmulatorSettings } from '../../dev/emulatorSettings';
-import { TEST_SUITE } from '../../dev/emulatorSuites';
 import { toDocumentData } from '../../src/core/firebase/documentData';
 import { createHttpMediaStore } from '../../src/core/media/httpMediaStore';
 import type { MediaStore } from '../../src/core/media/mediaStore';
@@ -12,6 +11,7 @@ import { buildSealedReport, SAMPLE_IMAGE_BASE64 } from './builders';
 import { readDocument } from './emulatorDatabase';
 import type { CompanyWithMachine } from './testCompany';
 import { waitUntil } from './waitUntil';
+import { TEST_SUITE } from './testSuite';
 
 export const MEDIA_ENDPOINT_URL = createEmulatorSettings(TEST_SUITE).mediaEndpointUrl;
 

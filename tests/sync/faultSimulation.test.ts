@@ -1,5 +1,8 @@
-import { TEST_SUITE } from '../../dev/emulatorSuites';
 import { runFaultSimulation } from '../../dev/simulation/faultSimulation';
+import { TEST_SUITE } from '../support/testSuite';
+
+// A lost report must fail the run, however rarely it happens.
+jest.retryTimes(0);
 import './killedProcessCleanup';
 
 const TEST_TIMEOUT_MS = 180_000;

@@ -1,4 +1,3 @@
-import { TEST_SUITE } from '../../dev/emulatorSuites';
 import { SimulatedPhone } from '../../dev/simulation/simulatedPhone';
 import type { AuditEntry } from '../../src/domain/audit/auditEntry';
 import type { User } from '../../src/domain/company/user';
@@ -18,11 +17,8 @@ import { TEST_PASSWORD } from '../support/emulatorAccounts';
 import { listDocuments } from '../support/emulatorDatabase';
 import { createCompanyWithMachine } from '../support/testCompany';
 import { waitUntil } from '../support/waitUntil';
+import { TEST_SUITE } from '../support/testSuite';
 import './killedProcessCleanup';
-
-// The emulator occasionally corrupts a gRPC stream, and the relay cannot detect every case:
-// https://github.com/firebase/firebase-tools/issues/8654
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 export async function launchPhone(): Promise<SimulatedPhone> {
   const phone = new SimulatedPhone(TEST_SUITE);

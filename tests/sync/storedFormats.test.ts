@@ -1,6 +1,5 @@
 import { DEMO_PASSWORD } from '../../dev/demo/demoLogins';
 import { buildEmptyMasterData } from '../../dev/demo/generateMasterData';
-import { TEST_SUITE } from '../../dev/emulatorSuites';
 import type { FakeDevice } from '../../dev/simulation/fakeDevice';
 import { replaceCompany } from '../../dev/simulation/simulatedCompany';
 import { signDraft } from '../../dev/simulation/visitActions';
@@ -27,6 +26,7 @@ import { writeDocument } from '../support/emulatorDatabase';
 import { waitForSummary } from '../support/submitReport';
 import { createLocalFixture } from './localFixture';
 import { launchPhone } from './phoneFixture';
+import { TEST_SUITE } from '../support/testSuite';
 
 const user = userSchema.parse(profile.user);
 

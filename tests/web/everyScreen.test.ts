@@ -1,7 +1,11 @@
 import type { AxeResults } from 'axe-core';
 import type { Page } from 'playwright-core';
+import { seedDemoData } from '../../dev/demo/seedDemoData';
+import { getAdminEnvironment } from '../../dev/emulatorSuites';
 import { TOURS } from '../../dev/tours/allTours';
 import { PHONE_VIEWPORT, visitVariants } from '../../dev/tours/tour';
+import { getDatabase } from '../../functions/src/common/database';
+import { TEST_SUITE } from '../support/testSuite';
 import { setUpWebApp } from './support/webAppFixture';
 
 /** Chromium and Firestore log each request that a tour refuses or cuts off on purpose. */
@@ -11,6 +15,12 @@ const NETWORK_LOG_PATTERN = /^Failed to load resource|Could not reach Cloud Fire
 const AXE_VARIANT_NAMES = ['390', '390-dark', '1440'];
 
 const { openPage } = setUpWebApp();
+
+beforeAll(async () => {
+  Object.assign(process.env, getAdminEnvironment(TEST_SUITE));
+  await seedDemoData(TEST_SUITE);
+  await getDatabase().terminate();
+}, 240_000);
 
 function collectConsoleErrors(page: Page, problems: string[]): void {
   page.on('pageerror', error => problems.push(error.message));

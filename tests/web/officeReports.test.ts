@@ -72,6 +72,29 @@ describe('URLs', () => {
     expect(new URL(page.url()).search).toBe(`?userId=${fixture.company.technician.id}`);
   });
 
+  it('hold a range chosen in the calendar', async () => {
+    const page = await openSignedIn(
+      fixture.company.manager,
+      '/reports?from=2026-03-01&to=2026-03-31',
+    );
+    await clickControl(page, 'Period');
+
+    for (const buttonName of [
+      'Choose dates',
+      '20 Mar 2026',
+      'Previous month',
+      '10 Feb 2026',
+      'Show',
+    ]) {
+      await clickDialogButton(page, buttonName);
+    }
+
+    await waitForText(page, '10 Feb 2026 – 20 Mar 2026');
+    await expect(
+      page.waitForURL('**/reports?from=2026-02-10&to=2026-03-20'),
+    ).resolves.toBeUndefined();
+  });
+
   it('lead Back from a report to the filtered list', async () => {
     const page = await openFilteredList();
     const listUrl = page.url();

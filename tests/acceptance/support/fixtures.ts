@@ -20,7 +20,7 @@ export async function setUpReportForm(machineFields: Partial<Machine> = {}) {
   return fixture;
 }
 
-export function waitForDocuments<Fields>(
+export async function waitForDocuments<Fields>(
   collectionName: string,
   companyId: string,
   expectedCount = 1,

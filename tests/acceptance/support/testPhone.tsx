@@ -19,7 +19,7 @@ import { createClient, TEST_PASSWORD } from '../../support/emulatorAccounts';
 import { createClientMediaStore } from '../../support/submitReport';
 import { waitUntil } from '../../support/waitUntil';
 
-configure({ asyncUtilTimeout: 40_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 function failUploadsWhileOffline(mediaStore: MediaStore, networkStatus: NetworkStatus): MediaStore {
   return {

@@ -24,7 +24,7 @@ export function setUpWebApp() {
       ...options,
     });
     registerCleanup(() => context.close());
-    context.setDefaultTimeout(60_000);
+    context.setDefaultTimeout(30_000);
     const page = await context.newPage();
     await page.goto(`${path}${path.includes('?') ? '&' : '?'}logins=off`);
     return page;
