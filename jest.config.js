@@ -13,6 +13,7 @@ const PHONE_TRANSFORMED_PACKAGES = [
 ];
 
 const roots = ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev', '<rootDir>/tests'];
+const setupFiles = ['<rootDir>/tests/support/disableKeepAlive.js'];
 
 module.exports = {
   testTimeout: 90_000,
@@ -21,6 +22,7 @@ module.exports = {
       displayName: 'node',
       roots,
       testMatch: ['**/*.test.ts'],
+      setupFiles,
       transformIgnorePatterns: ['node_modules/(?!(uuid|iconv-lite)/)'],
     },
     {
@@ -29,6 +31,7 @@ module.exports = {
       roots,
       testMatch: ['**/*.test.tsx'],
       setupFiles: [
+        ...setupFiles,
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
         '<rootDir>/tests/support/phoneSetup.js',

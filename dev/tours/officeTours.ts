@@ -140,8 +140,11 @@ export async function runOfficeConnectionTour(context: TourContext): Promise<voi
   await page.goto('/menu');
   await waitForText(page, 'Master data');
   await page.context().setOffline(true);
-  const { attention: _alreadyLoading, ...pathsWithError } = SERVER_SCREEN_PATHS;
-  await recordPaths(context, pathsWithError, '-offline', 'state');
+  // The open items were requested at launch, so they keep loading until their timeout.
+  const failingScreens = Object.entries(SERVER_SCREEN_PATHS).filter(
+    ([name]) => name !== 'attention',
+  );
+  await recordPaths(context, Object.fromEntries(failingScreens), '-offline', 'state');
   await openPath(page, '/settings');
   await clickControl(page, 'Save');
   await waitForText(page, 'This needs a connection');

@@ -92,7 +92,7 @@ it('resolves a fault and records the note in the audit trail', async () => {
     lightingNote: 'Tube flickers',
   });
 
-  await tapControls(/^Menu/, /Needs attention/, /^Resolve/);
+  await tapControls(/Menu/, /Needs attention/, /^Resolve/);
   await typeText('Note', 'Tube ordered');
   await tapControl('Mark as resolved');
   await screen.findByText('Marked as resolved');
@@ -120,7 +120,7 @@ it('bills a customer from the preview', async () => {
   // 30 minutes at 60.00 an hour plus 2.5 kg at 18.90.
   const { company } = await setUpOffice({ deliveryLines: [buildDeliveryLine()] });
 
-  await tapControls('Menu', 'Billing', /€77\.25/, 'Create statement', 'Create');
+  await tapControls(/Menu/, 'Billing', /€77\.25/, 'Create statement', 'Create');
 
   expect(await screen.findByText('S-000001')).toBeOnTheScreen();
   expect(await waitForDocuments<BillingStatement>('billingStatements', company.id)).toMatchObject([
@@ -131,7 +131,7 @@ it('bills a customer from the preview', async () => {
 it('shows a missing price and offers no statement for its report', async () => {
   await setUpOffice({ deliveryLines: [buildDeliveryLine({ unitPrice: null })] });
 
-  await tapControls('Menu', 'Billing', /Price missing on 1 report/);
+  await tapControls(/Menu/, 'Billing', /Price missing on 1 report/);
 
   expect(await screen.findByText('Price missing')).toBeOnTheScreen();
   expect(screen.queryByText('Create statement')).toBeNull();

@@ -45,18 +45,13 @@ export function TabBar<Name extends string>({ tabs, activeName, onSelect }: TabB
           <Touchable
             key={name}
             role="tab"
-            aria-label={badgeCount ? `${label}, ${badgeCount} to attend to` : label}
+            aria-label={badgeCount ? undefined : label}
             aria-selected={name === activeName}
             style={styles.tab}
             onPress={() => onSelect(name)}
           >
             <View style={[styles.icon, name === activeName && styles.activeIcon]}>
               <Icon name={icon} size={24} color={color} />
-              {badgeCount ? (
-                <AppText aria-hidden variant="captionStrong" color="error" style={styles.badge}>
-                  {badgeCount > 99 ? '99+' : badgeCount}
-                </AppText>
-              ) : null}
             </View>
             <AppText
               variant="captionStrong"
@@ -66,6 +61,11 @@ export function TabBar<Name extends string>({ tabs, activeName, onSelect }: TabB
             >
               {label}
             </AppText>
+            {badgeCount ? (
+              <AppText variant="captionStrong" color="error" style={styles.badge}>
+                {badgeCount > 99 ? '99+' : badgeCount}
+              </AppText>
+            ) : null}
           </Touchable>
         );
       })}
@@ -85,8 +85,8 @@ const useStyles = createStyleHook(palette => ({
   activeIcon: { backgroundColor: palette.tile },
   badge: {
     position: 'absolute',
-    top: -2,
-    left: 32,
+    top: spacing.xs,
+    left: '55%',
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     backgroundColor: palette.errorFill,

@@ -21,6 +21,7 @@ interface SummaryChangePlan {
 function hasSameDerivedState(first: ReportSummary, second: ReportSummary): boolean {
   return (
     first.supersededByReportId === second.supersededByReportId &&
+    first.voidedAt === second.voidedAt &&
     first.effectiveUnitsSold === second.effectiveUnitsSold &&
     first.openFlags.join() === second.openFlags.join()
   );

@@ -37,17 +37,19 @@ export function markSupersededVersions<Row extends ReportRow>(summaries: readonl
 
 /** A void cancels every version of the visit, including a correction that arrives after it. */
 function inheritVoids(summaries: readonly ReportSummary[]): ReportSummary[] {
-  const voidedVersionsByVisitKey = new Map(
-    summaries
-      .filter(summary => summary.voidedAt !== null && summary.verificationStatus !== 'mismatch')
-      .map(summary => [getVisitKey(summary), summary]),
+  const isVersion = (summary: ReportSummary) => summary.verificationStatus !== 'mismatch';
+  const voidedVersions = summaries.filter(
+    summary => isVersion(summary) && summary.voidedAt !== null,
   );
-  return summaries.map(summary => {
-    const voidedVersion = voidedVersionsByVisitKey.get(getVisitKey(summary));
-    return voidedVersion && summary.voidedAt === null
-      ? { ...summary, voidedAt: voidedVersion.voidedAt, voidReason: voidedVersion.voidReason }
-      : summary;
-  });
+  const voidsByVisitKey = new Map(
+    voidedVersions.map(version => [
+      getVisitKey(version),
+      { voidedAt: version.voidedAt, voidReason: version.voidReason },
+    ]),
+  );
+  return summaries.map(summary =>
+    isVersion(summary) ? { ...summary, ...voidsByVisitKey.get(getVisitKey(summary)) } : summary,
+  );
 }
 
 function evaluateCounter(visit: ReportRow, precedingCounter: number | null): CounterResult {
