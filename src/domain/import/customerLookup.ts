@@ -1,4 +1,4 @@
-import { joinNonEmpty } from '../common/text';
+import { createSearchKey, joinNonEmpty } from '../common/text';
 import type { Customer } from '../masterData/customer';
 import { InvalidRowError, quoteText } from './importErrors';
 import { createRecordIndex, isSameValue } from './matchKey';
@@ -36,14 +36,20 @@ export function createCustomerResolver(customersById: CustomersById) {
   const customers = [...customersById.values()];
   const findByNumber = createRecordIndex(customers, customer => customer.customerNumber);
   const findCustomers = createCustomerIndex(customers);
+  const findByUnaccentedName = createRecordIndex(customers, customer =>
+    createSearchKey(customer.name),
+  );
 
   function findNamedCustomers({ customerName, customerPostcode }: FieldValues): Customer[] {
     const exactMatches = findCustomers(customerName, customerPostcode);
     if (exactMatches.length > 0) {
       return exactMatches;
     }
-    // A postcode that only the row or only the customer has does not contradict the name.
-    return customerPostcode ? findCustomers(customerName, null) : findCustomers(customerName);
+    // A missing accent, or a postcode that only one side has, does not contradict the name.
+    return findByUnaccentedName(createSearchKey(String(customerName ?? ''))).filter(
+      ({ postcode }) =>
+        !customerPostcode || postcode === null || isSameValue(postcode, customerPostcode),
+    );
   }
 
   function findCandidates(values: FieldValues): Customer[] {
@@ -65,6 +71,15 @@ export function createCustomerResolver(customersById: CustomersById) {
     const branches = namedCustomers.filter(customer =>
       isSameValue(customer.customerNumber, customerNumber),
     );
+    if (
+      branches.length === 0 &&
+      namedCustomers.length > 0 &&
+      !numberedCustomers.some(customer => isSameValue(customer.name, values.customerName))
+    ) {
+      throw new InvalidRowError(
+        `The name and the number belong to different customers: ${describeReference(values)}.`,
+      );
+    }
     return branches.length > 0 ? branches : numberedCustomers;
   }
 

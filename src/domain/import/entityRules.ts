@@ -6,7 +6,7 @@ import { MAX_COUNTER_VALUE } from '../reports/report';
 import { createCustomerIndex, createCustomerResolver, joinNameAndPostcode } from './customerLookup';
 import { InvalidRowError } from './importErrors';
 import { IMPORT_FIELDS, type ImportFieldName } from './importFields';
-import { createMatchKey, createRecordIndex } from './matchKey';
+import { createMatchKey, isSameValue, createRecordIndex } from './matchKey';
 import type { CustomersById, FieldValues } from './recordValues';
 
 const DEFAULT_UNIT = 'pcs';
@@ -27,6 +27,19 @@ interface RuleInput<Type extends EntityType> {
   rows: readonly FieldValues[];
 }
 
+/** Excel drops the leading zero of a postcode. Branches that share a number differ by more than that. */
+function isProbableDuplicate(
+  { customerNumber, postcode }: FieldValues,
+  customer: RecordByEntityType['customers'],
+): boolean {
+  const hasSameNumber =
+    Boolean(customerNumber) && isSameValue(customer.customerNumber, customerNumber);
+  return (
+    hasSameNumber &&
+    (!postcode || !customer.postcode || Number(postcode) === Number(customer.postcode))
+  );
+}
+
 function createCustomerRules({ storedRecords }: RuleInput<'customers'>): EntityRules<'customers'> {
   const findCustomers = createCustomerIndex(storedRecords);
   return {
@@ -36,7 +49,17 @@ function createCustomerRules({ storedRecords }: RuleInput<'customers'>): EntityR
       label: postcode === undefined ? 'name' : 'name and postcode',
     }),
     findRecords: ({ name, postcode }) => findCustomers(name, postcode),
-    getDocumentFields: values => values,
+    getDocumentFields(values, record) {
+      if (
+        !record &&
+        findCustomers(values.name).some(customer => isProbableDuplicate(values, customer))
+      ) {
+        throw new InvalidRowError(
+          'A customer with this name and number exists, with the postcode missing or written differently. Make the postcodes equal.',
+        );
+      }
+      return values;
+    },
   };
 }
 

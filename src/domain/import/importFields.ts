@@ -25,7 +25,7 @@ const ACTIVE_FIELD = defineField('Active', 'boolean', 'Aktiv, Is active');
 /** The importable fields of each entity type, in the order of the exported columns. */
 export const IMPORT_FIELDS = {
   customers: {
-    customerNumber: defineField('Customer number', 'text', `${CUSTOMER_NUMBER_HEADERS}, Number`),
+    customerNumber: defineField('Customer number', 'text', CUSTOMER_NUMBER_HEADERS),
     name: defineField(
       'Customer name',
       'text',
@@ -60,7 +60,7 @@ export const IMPORT_FIELDS = {
     model: defineField(
       'Model',
       'text',
-      'Modell, Machine model, Machine type, Maschinentyp, Gerätetyp, Type, Typ',
+      'Modell, Machine model, Machine type, Maschinentyp, Gerätetyp, Type, Typ, Gerät',
     ),
     customerNumber: defineField('Customer number', 'text', CUSTOMER_NUMBER_HEADERS),
     customerName: defineField('Customer name', 'text', `Customer, ${CUSTOMER_NAME_HEADERS}`),
@@ -82,7 +82,7 @@ export const IMPORT_FIELDS = {
     articleNumber: defineField(
       'Article number',
       'text',
-      'Artikelnummer, Art.-Nr., Item number, Product number, SKU, Number',
+      'Artikelnummer, Art.-Nr., Item number, Product number, SKU',
     ),
     name: defineField(
       'Article name',

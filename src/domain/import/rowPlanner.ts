@@ -62,7 +62,8 @@ export function createRowPlanner<Type extends EntityType>(
     if (entityType === 'machines') {
       return deriveMachineId(companyId, key);
     }
-    const id = hashText(`${companyId}/${key}`).slice(0, RECORD_ID_LENGTH);
+    // The rules reserve this prefix, because anyone who knows the key can derive the id.
+    const id = `import-${hashText(`${companyId}/${key}`).slice(0, RECORD_ID_LENGTH)}`;
     // A record that was imported and then renamed still holds the id of its former key.
     return storedIds.has(id) ? deriveRecordId(id) : id;
   }

@@ -22,7 +22,13 @@ const TOTAL_LABEL_PATTERN = /^((sub|grand )?totals?|sum|(zwischen|gesamt)?summe|
 /** Converts a non-empty cell. */
 type CellParser = (cell: SheetCell) => FieldValue;
 
-function parseText({ text }: SheetCell, label: string): string {
+function parseText({ text, number }: SheetCell, label: string): string {
+  // "1.10" and "1.1" are the same number, so the original text is unknown.
+  if (number !== undefined && !Number.isInteger(number)) {
+    throw new InvalidRowError(
+      `${label}: Excel stored this value as the number ${text}. Format the column as text and enter it again.`,
+    );
+  }
   if (SHORTENED_NUMBER_PATTERN.test(text)) {
     throw new InvalidRowError(
       `${label}: Excel shortened this value to ${quoteText(text)}. Format the column as text and enter it again.`,
@@ -40,7 +46,8 @@ function parseBoolean({ text }: SheetCell, label: string): boolean {
 
 function createNumberParser(field: FieldDefinition, columnCells: SheetCell[]): CellParser {
   const textCells = columnCells.filter(cell => cell.number === undefined);
-  const decimalMark = inferDecimalMark(textCells.map(cell => cell.text));
+  const decimalMark =
+    field.valueType === 'decimal' ? inferDecimalMark(textCells.map(cell => cell.text)) : null;
 
   return ({ text, number }) => {
     const candidates = number === undefined ? parseNumberCandidates(text, decimalMark) : [number];

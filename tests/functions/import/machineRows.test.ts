@@ -16,6 +16,18 @@ function previewMachines(content: string, storedFields?: Partial<Machine>) {
 }
 
 describe('importing machines', () => {
+  it('refuses a name and a number of different customers', () => {
+    expect(previewMachines('Code;Kd.-Nr.;Kunde\nM1;K-1;Nord').rowErrors).toEqual([
+      matchRowError(2, 'different customers'),
+    ]);
+  });
+
+  it('reads thousands in a counter column that also has a fraction', () => {
+    const content = 'Code;Kd.-Nr.;Zählerstand\nM1;K-1;12.000\nM2;K-1;15.5';
+
+    expect(previewMachines(content).records).toMatchObject([{ lastCounter: 12_000 }]);
+  });
+
   it('keeps codes and serial numbers that resemble numbers or dates', () => {
     const content =
       'qrCode,serial,customerNumber\n00417,12E3,K-1\n417,1-2,K-1\n9,56022484085662558554,K-1';
@@ -31,6 +43,7 @@ describe('importing machines', () => {
     ['number', 'Code;Kundennummer\nM1;K-1', 'diner'],
     ['id', 'qrCode;customerId\nM1;kiel', 'kiel'],
     ['name in another spelling', 'Code;Kunde\nM1;JOE’S  diner', 'diner'],
+    ['name with an extra accent', 'Code;Kunde\nM1;Joe’s Dîner', 'diner'],
     ['name and postcode', 'Code;Kunde;PLZ\nM1;Nord;20359', 'hamburg'],
     ['shared number and postcode', 'Code;Kd.-Nr.;Kunde;PLZ\nM1;K-2;Nord;24103', 'kiel'],
   ])('finds the customer by %s', (_, content, customerId) => {

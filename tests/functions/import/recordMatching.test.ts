@@ -152,3 +152,17 @@ describe('importing activity types', () => {
     expect(statuses).toEqual(['unchanged', 'new']);
   });
 });
+
+it('does not duplicate a customer whose postcode lost its leading zero', () => {
+  const customers = [buildCustomer({ name: 'Adler', customerNumber: '7', postcode: '01067' })];
+
+  expect(
+    previewImport('customers', 'Kd.-Nr.;Firma;PLZ\n7;Adler;1067', customers).rowErrors,
+  ).toEqual([matchRowError(2, 'this name and number exists')]);
+});
+
+it('does not take a house number for the customer number', () => {
+  expect(previewImport('customers', 'Firma;Straße;Nr.\nAdler;Ring;12').records).toMatchObject([
+    { customerNumber: null },
+  ]);
+});

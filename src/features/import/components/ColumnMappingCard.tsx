@@ -8,6 +8,7 @@ import { SelectField } from '../../../shared/components/inputs/SelectField';
 import { Card } from '../../../shared/components/layout/Card';
 import { Row } from '../../../shared/components/layout/Flex';
 import type { Option } from '../../../shared/components/overlays/OptionSheet';
+import { Notice } from '../../../shared/components/states/Notice';
 import { useWindowSize } from '../../../shared/design/windowSize';
 
 interface ColumnMappingCardProps {
@@ -58,6 +59,12 @@ export function ColumnMappingCard({
           </View>
         ))}
       </Row>
+      {missingFields.some(field => field.name === 'qrCode') && (
+        <Notice
+          tone="accent"
+          message="No QR codes yet? Choose the serial number column, and Brewslip prints labels from it."
+        />
+      )}
       {unusedHeaders.length > 0 && (
         <SecondaryText>{`Not used: ${unusedHeaders.join(', ')}`}</SecondaryText>
       )}
