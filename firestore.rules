@@ -75,6 +75,7 @@ service cloud.firestore {
       let commonFieldNames = ['id', 'companyId', 'active', 'createdBy', 'updatedAt', 'serverUpdatedAt'];
       return data.keys().hasOnly(commonFieldNames.concat(fieldNames))
         && isDocumentId(recordId)
+        && !isImportedId(recordId)
         && data.get('id', recordId) == recordId
         && data.createdBy == request.auth.uid
         && hasValidRecordState(data);
@@ -91,6 +92,11 @@ service cloud.firestore {
       return data.active is bool
         && data.updatedAt is timestamp
         && data.serverUpdatedAt == request.time;
+    }
+
+    // The import derives these ids from names, so clients can neither occupy nor probe them.
+    function isImportedId(value) {
+      return value.matches('import-.*');
     }
 
     function isDocumentId(value) {
@@ -131,7 +137,7 @@ service cloud.firestore {
           && hasOptionalText(data, 'contactPhone', 40);
       }
 
-      allow get: if canGetMissingDocument();
+      allow get: if canGetMissingDocument() && !isImportedId(customerId);
       allow read: if isActiveMember(resource.data.companyId);
       allow create: if isActiveMember(request.resource.data.companyId)
         && isValidNewRecord(customerId, listCustomerFields())
@@ -195,7 +201,7 @@ service cloud.firestore {
           && hasOptionalPrice(data, 'price');
       }
 
-      allow get: if canGetMissingDocument();
+      allow get: if canGetMissingDocument() && !isImportedId(articleId);
       allow read: if isActiveMember(resource.data.companyId);
       allow create: if isManager(request.resource.data.companyId)
         && isValidNewRecord(articleId, listArticleFields())
@@ -206,7 +212,7 @@ service cloud.firestore {
     }
 
     match /activityTypes/{activityTypeId} {
-      allow get: if canGetMissingDocument();
+      allow get: if canGetMissingDocument() && !isImportedId(activityTypeId);
       allow read: if isActiveMember(resource.data.companyId);
       allow create: if isManager(request.resource.data.companyId)
         && isValidNewRecord(activityTypeId, ['label'])
@@ -217,7 +223,7 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      // A refusal would strand a signed report on the phone, so verifyReport checks the content.
+      // A refusal would block the upload of a signed report, so verifyReport checks the content.
       function isValidNewReport(data) {
         return isDocumentId(reportId)
           && data.id == reportId

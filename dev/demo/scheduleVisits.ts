@@ -49,7 +49,7 @@ function planDay(sites: Site[], date: LocalDate, today: LocalDate): ScheduledVis
   return [...tours.values()].flatMap(tourSites => planTour(tourSites, date));
 }
 
-/** Moves `tour` earlier until it ends by `now`, and shortens it when the day is too young for it. */
+/** Moves `tour` earlier until it ends by `now`, and shortens it when it would then start before midnight. */
 function fitTourBefore(tour: ScheduledVisit[], now: number): ScheduledVisit[] {
   const tourStartAt = tour[0].startAt;
   const durationMs = tour[tour.length - 1].endAt - tourStartAt;

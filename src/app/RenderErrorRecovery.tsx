@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren } from 'react';
 import { Button } from '../shared/components/basic/Button';
 import { MessagePanel } from '../shared/components/states/MessagePanel';
 
-export function RecoveryPanel({ onRestart }: { onRestart(): void }) {
+function RecoveryPanel({ onRestart }: { onRestart(): void }) {
   return (
     <MessagePanel
       icon="coffee-off-outline"

@@ -123,3 +123,9 @@ it.each([
 
   expect(await getOutcome(updateDoc(reference, fields))).toBe('denied');
 });
+
+it('refuses an id that is reserved for imported records', async () => {
+  const creation = createRecord(manager, 'customers', { id: `import-${randomUUID()}` });
+
+  expect(await getOutcome(creation)).toBe('denied');
+});

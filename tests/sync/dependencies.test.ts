@@ -48,7 +48,7 @@ it('creates one machine and two reports when two offline phones register the sam
   expect(await listDocuments('reports', company.id)).toHaveLength(2);
 });
 
-it('holds back only the dependants of an item that failed transiently', async () => {
+it('defers only the dependants of an item that failed transiently', async () => {
   const { phone, target } = await createPhoneFixture();
   const { store, stopSync } = phone.app;
   stopSync();

@@ -13,25 +13,40 @@ import {
   waitForFailure,
 } from './phoneFixture';
 
-it('uploads 19 of 20 reports when the 7th is refused, and the 7th on Retry', async () => {
+async function uploadWithOneRefusal(reportCount: number, refusedIndex: number) {
   const { phone, target, company } = await createPhoneFixture();
   phone.app.stopSync();
   const reports: Report[] = [];
-  while (reports.length < 20) {
+  while (reports.length < reportCount) {
     reports.push(await sealVisit(phone, target));
   }
-  const refusedReport = reports[6];
+  const refusedReport = reports[refusedIndex];
   // The rules refuse a report whose id belongs to a document that the user cannot read.
   await writeDocument('reports', { id: refusedReport.id });
 
   await phone.launchApp();
   await waitUntil(() => listPendingIds(phone).length === 1);
+  const failure = await waitForFailure(phone, refusedReport.id);
+  return { phone, company, refusedReport, failure };
+}
+
+it('uploads 19 of 20 reports when the 7th is refused', async () => {
+  const { company, failure } = await uploadWithOneRefusal(20, 6);
 
   expect(await listDocuments('reports', company.id)).toHaveLength(19);
-  expect(await waitForFailure(phone, refusedReport.id)).toBe('refused');
+  expect(failure).toBe('refused');
+});
+
+it('keeps the files of a refused report', async () => {
+  const { phone, refusedReport } = await uploadWithOneRefusal(1, 0);
+
   expect([...phone.device.localFiles.files.keys()]).toEqual(
     expect.arrayContaining(listMediaPaths(refusedReport)),
   );
+});
+
+it('uploads a refused report on Retry once the cause is gone', async () => {
+  const { phone, refusedReport } = await uploadWithOneRefusal(1, 0);
 
   await deleteDocument('reports', refusedReport.id);
   phone.app.store.dispatch(restartUploads());

@@ -5,10 +5,12 @@ import {
 } from '../../../src/domain/billing/billingPreview';
 import { issueStatements, markBilledRows } from '../../../src/domain/billing/issueStatements';
 import type { BillingStatement } from '../../../src/domain/billing/statement';
+import { groupBy } from '../../../src/domain/common/groupBy';
 import type { Article } from '../../../src/domain/masterData/article';
 import { customerSchema } from '../../../src/domain/masterData/customer';
 import type { ReportRow, ReportSummary } from '../../../src/domain/reports/reportSummary';
 import { isBillingPending } from '../../../src/domain/summaries/billingPending';
+import { getVisitWeekStart } from '../../../src/domain/summaries/weeklySummary';
 import { DAY_MS } from '../../../src/domain/time/localTime';
 import type { Caller } from '../common/authorization';
 import { decodeSnapshot, getDatabase } from '../common/database';
@@ -24,20 +26,33 @@ interface BillingRun extends Caller, Pick<BillingStatement, 'runId' | 'to'> {
   articles: Article[];
 }
 
-/** Rereads `batch`, which is in `customerId` order, with every report that can overlap it. */
-async function readSummaries(transaction: Transaction, companyId: string, batch: ReportRow[]) {
+/** Selects `batch`, which is in `customerId` order, and every report that can overlap it. */
+function buildOverlapQuery(companyId: string, batch: ReportRow[]) {
   const startTimes = batch.map(row => row.startAt);
-  const query = getDatabase()
-    .collection('reportSummaries')
-    .where('companyId', '==', companyId)
-    .where('customerId', '>=', batch[0].customerId)
-    .where('customerId', '<=', batch[batch.length - 1].customerId)
-    .where('startAt', '>=', Timestamp.fromMillis(Math.min(...startTimes) - OVERLAP_WINDOW_MS))
-    .where('startAt', '<=', Timestamp.fromMillis(Math.max(...startTimes) + OVERLAP_WINDOW_MS))
-    // This order matches the composite index that also serves a customer's report list.
-    .orderBy('customerId')
-    .orderBy('startAt', 'desc');
-  return (await transaction.get(query)).docs.map(decodeSnapshot) as ReportSummary[];
+  return (
+    getDatabase()
+      .collection('reportSummaries')
+      .where('companyId', '==', companyId)
+      .where('customerId', '>=', batch[0].customerId)
+      .where('customerId', '<=', batch[batch.length - 1].customerId)
+      .where('startAt', '>=', Timestamp.fromMillis(Math.min(...startTimes) - OVERLAP_WINDOW_MS))
+      .where('startAt', '<=', Timestamp.fromMillis(Math.max(...startTimes) + OVERLAP_WINDOW_MS))
+      // This order matches the composite index that also serves a customer's report list.
+      .orderBy('customerId')
+      .orderBy('startAt', 'desc')
+  );
+}
+
+/** Reads one week at a time, so that one old report does not lock all the history since. */
+async function readSummaries(transaction: Transaction, companyId: string, batch: ReportRow[]) {
+  const weeks = [...groupBy(batch, getVisitWeekStart).values()];
+  const results = await Promise.all(
+    weeks.map(rows => transaction.get(buildOverlapQuery(companyId, rows))),
+  );
+  const snapshotsById = new Map(
+    results.flatMap(result => result.docs).map(snapshot => [snapshot.id, snapshot]),
+  );
+  return [...snapshotsById.values()].map(decodeSnapshot) as ReportSummary[];
 }
 
 async function billInTransaction(

@@ -55,6 +55,6 @@ async function runBilling(
 export const createStatement = defineCallable({
   accessLevel: 'manager',
   requestSchema: createStatementRequestSchema,
-  options: { memory: '1GiB', timeoutSeconds: CREATE_STATEMENT_TIMEOUT_MS / 1000 },
+  options: { memory: '1GiB', concurrency: 2, timeoutSeconds: CREATE_STATEMENT_TIMEOUT_MS / 1000 },
   handleRequest: runBilling,
 });

@@ -1,6 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/company/user';
 import type { Machine } from '../../../src/domain/masterData/machine';
+import { getNextUpdatedAt } from '../../../src/domain/masterData/recordEdits';
 import {
   reassignMachineRequestSchema,
   type ReassignMachineRequest,
@@ -11,7 +12,7 @@ import { createUserFacingError, defineCallable } from '../common/callable';
 import { decodeSnapshot, getDatabase, toDocumentData } from '../common/database';
 
 interface StoredMachine extends Machine {
-  /** The time of the last move. Moves compete on it, so an unrelated edit cannot defeat one. */
+  /** The time of the last move. Moves are ordered by it, so no other edit overrides one. */
   customerAssignedAt?: number;
 }
 
@@ -42,12 +43,14 @@ async function moveMachine(
   const previousCustomer = await transaction.get(
     database.collection('customers').doc(machine.customerId),
   );
+  // A clock that is far ahead must not outrank every later move.
+  const movedAt = Math.min(updatedAt, getNextUpdatedAt(machine, Date.now()));
   transaction.update(machineSnapshot.ref, {
     // Advancing `updatedAt` makes every client that sees this move date its own move later.
     ...toDocumentData({
       customerId,
-      customerAssignedAt: updatedAt,
-      updatedAt: Math.max(updatedAt, machine.updatedAt),
+      customerAssignedAt: movedAt,
+      updatedAt: Math.max(movedAt, machine.updatedAt),
     }),
     serverUpdatedAt: FieldValue.serverTimestamp(),
   });

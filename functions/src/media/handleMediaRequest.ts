@@ -37,7 +37,8 @@ async function authorizeRequest(request: Request): Promise<MediaLocation> {
   const path = request.path.slice(1);
   const location = parseMediaPath(path);
   if (!location) {
-    throw new MediaRefusalError('invalid', `path ${path} is not a media path`);
+    // The app validates its paths, so this is a routing fault. On "invalid" it would skip the file.
+    throw new MediaRefusalError('forbidden', `path ${path} is not a media path`);
   }
   const isManagerRead = request.method === 'GET' && user.role === 'manager';
   if (location.companyId !== user.companyId || !(location.userId === user.id || isManagerRead)) {

@@ -34,14 +34,21 @@ function recordInspection({ summary, problems }: ReportInspection): Promise<void
 
 /** True for a document without an author, and for a write that exceeds a Firestore limit. */
 function isPermanentFailure(error: unknown): boolean {
-  return (
-    error instanceof ZodError ||
-    (error instanceof Error && 'code' in error && error.code === GrpcStatus.INVALID_ARGUMENT)
-  );
+  if (error instanceof Error && 'code' in error && error.code === GrpcStatus.INVALID_ARGUMENT) {
+    // Firestore reports an expired transaction with the same code.
+    return !error.message.includes('transaction has expired');
+  }
+  return error instanceof ZodError;
 }
 
 export const verifyReport = onDocumentCreated(
-  { document: 'reports/{reportId}', region: FUNCTIONS_REGION, retry: true },
+  {
+    document: 'reports/{reportId}',
+    region: FUNCTIONS_REGION,
+    retry: true,
+    memory: '512MiB',
+    concurrency: 20,
+  },
   async ({ data: snapshot, params, time }) => {
     try {
       const fields = snapshot && decodeSnapshot(snapshot);

@@ -12,7 +12,7 @@ import type { FirebaseServices } from '../services/appServices';
 import type { FirebaseSettings } from './firebaseSettings';
 
 /** The app has its own caches, so Firestore releases a document when no listener needs it. */
-export function createFirestore(app: FirebaseApp): Firestore {
+function createFirestore(app: FirebaseApp): Firestore {
   return initializeFirestore(app, {
     localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
   });

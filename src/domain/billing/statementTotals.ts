@@ -11,5 +11,12 @@ export function listBillableContents(previews: readonly StatementPreview[]): Sta
 
 /** "€120.00 + CHF 80.00": currencies are never added together. */
 export function formatStatementTotals(contents: readonly StatementContent[]): string {
-  return [...groupBy(contents, content => content.currency)].map(([currency, group]) => formatCents(sumBy(group, content => content.totalCents), currency)).join(' + ');
+  return [...groupBy(contents, content => content.currency)]
+    .map(([currency, group]) =>
+      formatCents(
+        sumBy(group, content => content.totalCents),
+        currency,
+      ),
+    )
+    .join(' + ');
 }

@@ -24,10 +24,7 @@ export interface PlannedVisit {
   status: DueStatus;
 }
 
-export function getIntervalDays({
-  visitIntervalDays,
-  averageVisitIntervalDays,
-}: Machine): number | null {
+function getIntervalDays({ visitIntervalDays, averageVisitIntervalDays }: Machine): number | null {
   return (
     visitIntervalDays ??
     (averageVisitIntervalDays === null ? null : Math.round(averageVisitIntervalDays))

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { priceSchema } from '../company/company';
 
 export const REPORT_SCHEMA_VERSION = 1;
 export const MAX_PHOTO_COUNT = 5;
@@ -16,10 +17,10 @@ const MAX_SEALED_REMARKS_LENGTH = MAX_REMARKS_LENGTH + 300;
 const sha256HexSchema = z.string().regex(/^[0-9a-f]{64}$/);
 const counterSchema = z.int().min(0).max(MAX_COUNTER_VALUE);
 const nullableStringSchema = z.string().nullable().default(null);
-const nullablePriceSchema = z.number().min(0).nullable().default(null);
+const nullablePriceSchema = priceSchema.nullable().default(null);
 const faultNoteSchema = z.string().max(MAX_FAULT_NOTE_LENGTH).nullable().default(null);
 
-export const deliveryLineSchema = z.object({
+const deliveryLineSchema = z.object({
   reportId: z.string(),
   articleId: z.string(),
   articleName: z.string(),
@@ -39,7 +40,7 @@ export const reportContentSchema = z.object({
   companyId: z.string(),
   companyName: z.string(),
   companyAddress: nullableStringSchema,
-  currency: z.string(),
+  currency: z.string().regex(/^[A-Z]{3}$/),
   hourlyRate: nullablePriceSchema,
   userId: z.string(),
   userName: z.string(),

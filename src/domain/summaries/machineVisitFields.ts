@@ -3,7 +3,7 @@ import { toLastVisit, type ReportRow, type ReportSummary } from '../reports/repo
 import { getEpochDay } from '../time/localTime';
 import { listEffectiveVisits } from './visitOrder';
 
-/** A machine's averages cover this many visits, so they follow a change of rhythm. */
+/** A machine's averages cover this many visits, so they follow a change of the visit interval. */
 export const RECENT_VISIT_COUNT = 10;
 
 type VisitTime = Pick<ReportRow, 'startAt' | 'utcOffsetMinutes'>;

@@ -69,16 +69,16 @@ function uploadItem(item: OutboxItem, signal: AbortSignal): UserThunk {
   };
 }
 
-/** Attempts each of `items` once, in order. Resolves false when a transient failure held one back. */
+/** Attempts each of `items` once, in order. Resolves false when a transient failure deferred one. */
 export function runUploadPass(
   items: OutboxItem[],
   signal: AbortSignal,
 ): UserThunk<Promise<boolean>> {
   return async (dispatch, _getState, { services }) => {
-    const heldItemIds = new Set<string>();
+    const deferredItemIds = new Set<string>();
     for (const item of items) {
-      if (listDependencyIds(item.payload).some(id => heldItemIds.has(id))) {
-        heldItemIds.add(item.id);
+      if (listDependencyIds(item.payload).some(id => deferredItemIds.has(id))) {
+        deferredItemIds.add(item.id);
         continue;
       }
       try {
@@ -90,12 +90,12 @@ export function runUploadPass(
         }
         const failure = isRefusal(error) ? 'refused' : 'unreachable';
         dispatch(setFailure({ itemId: item.id, failure }));
-        // A refused dependency holds nothing back: it would strand a signed report.
+        // A refused dependency defers nothing, because it would block a signed report for good.
         if (failure === 'unreachable') {
-          heldItemIds.add(item.id);
+          deferredItemIds.add(item.id);
         }
       }
     }
-    return heldItemIds.size === 0;
+    return deferredItemIds.size === 0;
   };
 }

@@ -6,7 +6,7 @@ import { runUploadPass } from './uploadPass';
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 
-export function getBackoffMs(failedPassCount: number): number {
+function getBackoffMs(failedPassCount: number): number {
   return failedPassCount === 0
     ? 0
     : Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** (failedPassCount - 1));
