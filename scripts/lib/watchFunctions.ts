@@ -9,7 +9,7 @@ const DEBOUNCE_MS = 200;
  * a failed build and keeps the last bundle.
  */
 export function watchFunctions(): void {
-  let timeoutId: NodeJS.Timeout | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   watch(SOURCE_DIRECTORIES, { ignoreInitial: true }).on('all', () => {
     clearTimeout(timeoutId);
     timeoutId = setTimeout(

@@ -28,6 +28,7 @@ const SAMPLE_ARGUMENTS: { [Name in keyof CompanyQueries]: Parameters<CompanyQuer
   queryUserWeeks: [['2027-01-04', '2027-01-11', 'user-1']],
   queryUnbilledWeeks: [[]],
   queryByIds: [['reports', ['report-1']]],
+  queryReports: [[0, 1]],
   queryFlaggedSummaries: [[]],
   queryCustomerSummaries: [['customer-1']],
   queryMachineSummaries: [['machine-1']],

@@ -47,6 +47,12 @@ export function createCompanyQueries(firestore: Firestore, companyId: string) {
     queryUnbilledWeeks: () => buildQuery('weeklySummaries', where('billingPendingIds', '!=', [])),
     queryByIds: (collectionName: 'reports' | 'billingStatements', ids: string[]) =>
       buildQuery(collectionName, where(documentId(), 'in', ids)),
+    queryReports: (startMs: number, endMs: number) =>
+      buildQuery(
+        'reports',
+        where('startAt', '>=', Timestamp.fromMillis(startMs)),
+        where('startAt', '<', Timestamp.fromMillis(endMs)),
+      ),
     queryFlaggedSummaries: () => buildQuery('reportSummaries', where('hasOpenFlags', '==', true)),
     queryCustomerSummaries: (customerId: string) =>
       buildQuery(

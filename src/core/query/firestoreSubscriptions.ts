@@ -18,7 +18,7 @@ export function subscribeToQuery<Item>(
 ): Subscribe<Item[]> {
   return (onData, onError) => {
     const itemsById = new Map<string, Item>();
-    let isDeliveryDue = true;
+    let hasPendingChanges = true;
     return onSnapshot(
       firestoreQuery,
       LISTEN_OPTIONS,
@@ -26,13 +26,13 @@ export function subscribeToQuery<Item>(
         try {
           for (const { doc } of snapshot.docChanges()) {
             itemsById.set(doc.id, decodeDocument(doc));
-            isDeliveryDue = true;
+            hasPendingChanges = true;
           }
         } catch (error) {
           return onError(error);
         }
-        if (isDeliveryDue && !snapshot.metadata.fromCache) {
-          isDeliveryDue = false;
+        if (hasPendingChanges && !snapshot.metadata.fromCache) {
+          hasPendingChanges = false;
           onData(snapshot.docs.map(({ id }) => itemsById.get(id) as Item));
         }
       },

@@ -5,6 +5,7 @@ import { SecondaryText } from '../../../shared/components/basic/AppText';
 import { StatusPill } from '../../../shared/components/basic/StatusPill';
 import { ListCard } from '../../../shared/components/layout/Card';
 import { ListRow, type ListRowProps } from '../../../shared/components/lists/ListRow';
+import { Notice } from '../../../shared/components/states/Notice';
 import { useProfile } from '../../session/data/sessionContext';
 import { useCompanyUsers } from '../../users/data/useCompanyUsers';
 
@@ -59,17 +60,26 @@ export function FirstSteps() {
   const doneCount = steps.filter(step => step.isDone).length;
 
   return (
-    <ListCard
-      title="First steps"
-      action={<SecondaryText>{`${doneCount} of ${steps.length} done`}</SecondaryText>}
-    >
-      {steps.map(({ isDone, ...rowProps }) => (
-        <ListRow
-          key={rowProps.title}
-          {...rowProps}
-          trailing={isDone && <StatusPill tone="success" icon="check" label="Done" />}
+    <>
+      {doneCount === steps.length && (
+        <Notice
+          tone="success"
+          title="Ready for the first visit"
+          message="Reports appear here as soon as your technicians upload them."
         />
-      ))}
-    </ListCard>
+      )}
+      <ListCard
+        title="First steps"
+        action={<SecondaryText>{`${doneCount} of ${steps.length} done`}</SecondaryText>}
+      >
+        {steps.map(({ isDone, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            {...rowProps}
+            trailing={isDone && <StatusPill tone="success" icon="check" label="Done" />}
+          />
+        ))}
+      </ListCard>
+    </>
   );
 }

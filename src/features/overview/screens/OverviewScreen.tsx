@@ -5,6 +5,7 @@ import { formatDateRange, type Period } from '../../../domain/time/period';
 import { Button } from '../../../shared/components/basic/Button';
 import { StatusPill } from '../../../shared/components/basic/StatusPill';
 import { Page, PageScrollView } from '../../../shared/components/layout/Page';
+import { KeyFiguresPlaceholder } from '../../../shared/components/states/LoadingPlaceholder';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useWindowSize } from '../../../shared/design/windowSize';
 import { usePeriod } from '../../../shared/hooks/usePeriod';
@@ -53,6 +54,7 @@ export function OverviewScreen() {
       }
     >
       <PageScrollView>
+        {!rows && !query.error && <KeyFiguresPlaceholder />}
         {!rows && <QueryFallback query={query} />}
         {rows?.length === 0 && <EmptyOverview period={period} />}
         {rows && rows.length > 0 && (

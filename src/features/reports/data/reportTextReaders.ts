@@ -1,5 +1,6 @@
-import { collection, doc, query, Timestamp, where } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import { assertOnline } from '../../../core/errors/assertOnline';
+import { createCompanyQueries } from '../../../core/firebase/companyQueries';
 import { readServerDocument, readServerQuery } from '../../../core/firebase/serverDocuments';
 import type { AppServices } from '../../../core/services/appServices';
 import { reportTextsSchema, type ReportTexts } from '../../../domain/export/reportTables';
@@ -32,14 +33,10 @@ async function readTextsByStartTime(
   rows: ReportRow[],
 ): Promise<TextEntry[]> {
   const startTimes = rows.map(row => row.startAt);
+  const queries = createCompanyQueries(firebase.firestore, rows[0].companyId);
   const snapshots = await readServerQuery(
     networkStatus,
-    query(
-      collection(firebase.firestore, 'reports'),
-      where('companyId', '==', rows[0].companyId),
-      where('startAt', '>=', Timestamp.fromMillis(Math.min(...startTimes))),
-      where('startAt', '<', Timestamp.fromMillis(Math.max(...startTimes) + 1)),
-    ),
+    queries.queryReports(Math.min(...startTimes), Math.max(...startTimes) + 1),
   );
   return snapshots.map(snapshot => createTextEntry(snapshot.id, snapshot.data()));
 }
