@@ -124,6 +124,13 @@ describe('selection', () => {
     expect(listBilledReportIds({ reportId: report.id })).toEqual([report.id]);
   });
 
+  it('omits a report that arrived after the preview', () => {
+    const previewedReportIds = [ledger.addReport().id];
+    ledger.addReport();
+
+    expect(listBilledReportIds({ previewedReportIds })).toEqual(previewedReportIds);
+  });
+
   it('omits a mismatching report', () => {
     ledger.addReport({ verificationStatus: 'mismatch' });
 

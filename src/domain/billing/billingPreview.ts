@@ -32,7 +32,7 @@ export interface StatementPreview {
 /** Returns the rows that `request` charges or credits. */
 export function selectPendingRows(
   rows: readonly ReportRow[],
-  { to, customerId, reportId }: CreateStatementRequest,
+  { to, customerId, reportId, previewedReportIds }: CreateStatementRequest,
 ): ReportRow[] {
   const pendingRows = rows.filter(isBillingPending);
   const requestedRows = pendingRows.filter(
@@ -43,9 +43,11 @@ export function selectPendingRows(
   );
   const requestedIds = new Set<string | null>(requestedRows.map(row => row.id));
   // A correction is never charged without the credit of the version that it supersedes.
-  return pendingRows.filter(
+  const selectedRows = pendingRows.filter(
     row => requestedIds.has(row.id) || requestedIds.has(row.supersededByReportId),
   );
+  const previewedIds = new Set(previewedReportIds);
+  return previewedReportIds ? selectedRows.filter(row => previewedIds.has(row.id)) : selectedRows;
 }
 
 /** Returns the statements whose lines a run over `rows` can credit or adjust. Usually none. */

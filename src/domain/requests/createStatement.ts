@@ -9,6 +9,8 @@ export const createStatementRequestSchema = z.object({
   // The callable protocol encodes an undefined property as null.
   customerId: documentIdSchema.nullish(),
   reportId: documentIdSchema.nullish(),
+  /** When given, a report that has arrived since the preview is left for the next statement. */
+  previewedReportIds: z.array(documentIdSchema).nullish(),
 });
 
 export type CreateStatementRequest = z.infer<typeof createStatementRequestSchema>;

@@ -36,7 +36,11 @@ export function useStatementCreation(
     if (!isConfirmed) {
       return;
     }
-    const { statements } = await createStatement(request);
+    const reportIds = contents.flatMap(content => content.lines.map(line => line.reportId));
+    const { statements } = await createStatement({
+      ...request,
+      previewedReportIds: [...new Set(reportIds)],
+    });
     if (statements.length === 0) {
       showSnackbar('Someone else has just billed these reports.');
     } else {
