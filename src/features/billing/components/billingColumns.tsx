@@ -94,9 +94,10 @@ export const STATEMENT_COLUMNS: TableColumn<BillingStatement>[] = [
 
 export function describeUnbilledCustomer(customer: UnbilledCustomer): ListRowContentProps {
   const { reportCount, unpricedReportCount } = customer;
+  const totalCountText = formatCount(reportCount + unpricedReportCount, 'report');
   return {
     title: customer.customerName,
-    subtitle: formatCount(reportCount + unpricedReportCount, 'report'),
+    subtitle: unpricedReportCount > 0 ? `${reportCount} of ${totalCountText}` : totalCountText,
     tone: 'error',
     detail:
       unpricedReportCount > 0

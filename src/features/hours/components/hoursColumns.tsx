@@ -27,6 +27,7 @@ export const DAY_COLUMNS: TableColumn<WorkingDay>[] = [
   {
     key: 'date',
     header: 'Date',
+    width: 190,
     getValue: day => day.date,
     renderCell: day => formatWeekdayDate(day.date),
   },

@@ -20,7 +20,7 @@ export function ColumnMappingCard({
   response: { columns, fields, columnMapping, missingFields },
   onChange,
 }: ColumnMappingCardProps) {
-  const { isWide } = useWindowSize();
+  const { isWide, isNarrow } = useWindowSize();
   const options: Option<number | null>[] = [
     { value: null, label: 'No column' },
     ...columns.map(column => ({
@@ -46,7 +46,10 @@ export function ColumnMappingCard({
     <Card title="Columns in your file">
       <Row wrap gap="md" align="flex-start">
         {fields.map(({ name, label }) => (
-          <View key={name} style={isWide ? styles.wideField : styles.phoneField}>
+          <View
+            key={name}
+            style={[styles.halfField, isWide && styles.thirdField, isNarrow && styles.fullField]}
+          >
             <SelectField
               label={label}
               options={options}
@@ -73,6 +76,7 @@ export function ColumnMappingCard({
 }
 
 const styles = StyleSheet.create({
-  wideField: { width: '32%' },
-  phoneField: { width: '47.5%' },
+  fullField: { width: '100%' },
+  halfField: { width: '47.5%' },
+  thirdField: { width: '32%' },
 });

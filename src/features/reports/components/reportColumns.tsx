@@ -1,9 +1,11 @@
+import { formatCount } from '../../../domain/common/numberFormat';
+import { joinNonEmpty } from '../../../domain/common/text';
 import { getReportNumber } from '../../../domain/reports/reportNumber';
 import { getReportStatus, REPORT_STATUS_NAMES } from '../../../domain/reports/reportStatus';
 import type { ReportRow } from '../../../domain/reports/reportSummary';
 import { formatEffectiveUnitsSold, formatVisitStart } from '../../../domain/reports/reportText';
 import type { LocalDate } from '../../../domain/time/localTime';
-import { formatDateTime } from '../../../domain/time/timeFormat';
+import { formatDateTime, formatDuration } from '../../../domain/time/timeFormat';
 import { SecondaryText } from '../../../shared/components/basic/AppText';
 import type { ListRowContentProps } from '../../../shared/components/lists/ListRow';
 import { TwoLineCell } from '../../../shared/components/lists/TableCells';
@@ -79,5 +81,20 @@ export function describeReportRow(row: ReportRow, today: LocalDate): ListRowCont
     title: row.customerName,
     subtitle: `${formatVisitStart(row, today)} · ${row.userName}`,
     trailing: <ReportStatusPill row={row} />,
+  };
+}
+
+/** Also shows the figures by which the report list can be sorted. */
+export function describeReportRowWithFigures(
+  row: ReportRow,
+  today: LocalDate,
+): ListRowContentProps {
+  const { trailing: badge, ...content } = describeReportRow(row, today);
+  const unitsSold =
+    row.effectiveUnitsSold === null ? null : formatCount(row.effectiveUnitsSold, 'unit');
+  return {
+    ...content,
+    badge,
+    detail: joinNonEmpty([row.machineQr, formatDuration(row.minutes), unitsSold]),
   };
 }

@@ -23,7 +23,7 @@ import { ExportButtons } from '../../../shared/export/ExportButtons';
 import { usePeriod } from '../../../shared/hooks/usePeriod';
 import { useSearchResults } from '../../../shared/hooks/useSearchResults';
 import { EmptyPeriodPanel } from '../components/EmptyPeriodPanel';
-import { describeReportRow, REPORT_COLUMNS } from '../components/reportColumns';
+import { describeReportRowWithFigures, REPORT_COLUMNS } from '../components/reportColumns';
 import { ReportFilterBar } from '../components/ReportFilterBar';
 import { useReportExport } from '../data/useReportExport';
 import { useReportRows } from '../data/useReportRows';
@@ -102,7 +102,7 @@ export function ReportListScreen({
         <DataTable
           table={table}
           scrollResetKey={JSON.stringify(params)}
-          describeItem={row => describeReportRow(row, today)}
+          describeItem={row => describeReportRowWithFigures(row, today)}
           onItemPress={row => navigation.navigate('ReportDetail', { reportId: row.id })}
           emptyContent={
             periodRows.length > 0 ? (

@@ -71,6 +71,7 @@ const useStyles = createStyleHook(palette => ({
     gap: spacing.sm,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: cornerRadius.button,
   },
   primary: { backgroundColor: palette.primary },
