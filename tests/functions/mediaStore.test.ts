@@ -176,7 +176,7 @@ describe('access to a stored file', () => {
       });
 
       expect([response.status, await response.text()]).toEqual([
-        403,
+        401,
         'The request has no valid ID token',
       ]);
     },

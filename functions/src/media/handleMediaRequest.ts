@@ -13,10 +13,17 @@ import { authorizeCaller } from '../common/authorization';
 import { getAdminAuth } from '../common/database';
 import { MediaRefusalError, readMediaFile, removeMediaFile, storeMediaFile } from './mediaFiles';
 
-const STATUS_BY_RESULT = { ok: 200, invalid: 400, forbidden: 403, notFound: 404, conflict: 409 };
+const STATUS_BY_RESULT = {
+  ok: 200,
+  invalid: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  notFound: 404,
+  conflict: 409,
+};
 
 interface MediaResponse {
-  result: 'ok' | MediaRefusal;
+  result: 'ok' | 'unauthenticated' | MediaRefusal;
   body?: Buffer | string;
   contentType?: string;
 }
@@ -78,7 +85,8 @@ function toRefusalResponse(error: unknown): MediaResponse {
     return { result: error.refusal, body: error.message };
   }
   if (error instanceof HttpsError) {
-    return { result: 'forbidden', body: error.message };
+    const result = error.code === 'unauthenticated' ? 'unauthenticated' : 'forbidden';
+    return { result, body: error.message };
   }
   throw error;
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Auth } from 'firebase/auth';
 import { SAMPLE_IMAGE_BASE64 } from '../../../tests/support/builders';
 import { registerCleanup } from '../../../tests/support/cleanup';
+import { MEDIA_RESULT_HEADER } from '../../domain/media/mediaProtocol';
 import { createHttpMediaStore } from './httpMediaStore';
 
 const PATH = 'company-1/user-1/report-1/signature.png';
@@ -40,13 +41,21 @@ it.each([200, 400, 403, 404, 409, 511])(
   },
 );
 
-it('gives up on a server that never answers', async () => {
+it('treats a rejected ID token as unavailable', async () => {
+  const store = await createStore((_, response) =>
+    response.writeHead(401, { [MEDIA_RESULT_HEADER]: 'unauthenticated' }).end(),
+  );
+
+  await expect(store.put(PATH, FILE)).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+it('times out on a server that never responds', async () => {
   const store = await createStore(() => {}, { timeoutMs: 20 });
 
   await expect(store.get(PATH)).rejects.toMatchObject({ code: 'unavailable' });
 });
 
-it('gives up on a token refresh that never settles', async () => {
+it('times out on a token refresh that never settles', async () => {
   const currentUser = { getIdToken: () => new Promise<string>(() => {}) };
   const store = await createStore(() => {}, { currentUser, timeoutMs: 20 });
 

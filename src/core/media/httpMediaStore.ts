@@ -53,7 +53,9 @@ async function readResponseBody(response: Response): Promise<ArrayBuffer> {
   if (refusal) {
     throw new MediaStoreError(refusal, await response.text());
   }
-  throw new Error(`The response with status ${response.status} has no ${MEDIA_RESULT_HEADER}`);
+  throw new Error(
+    `The response has status ${response.status} and ${MEDIA_RESULT_HEADER} ${result}`,
+  );
 }
 
 /** The client of the `handleMediaRequest` function. */

@@ -2,11 +2,12 @@ import { documentIdSchema } from '../common/documentId';
 import { getMediaContentType, MAX_MEDIA_BYTES } from '../reports/mediaPaths';
 
 /**
- * Every response of the media endpoint has this header, with "ok" or a `MediaRefusal`. A response
- * without it comes from a proxy or a captive portal, whatever its status.
+ * Every response of the media endpoint has this header, with "ok", "unauthenticated" or a
+ * `MediaRefusal`. A response without it comes from a proxy or a captive portal, whatever its status.
  */
 export const MEDIA_RESULT_HEADER = 'Brewslip-Media-Result';
 
+/** "unauthenticated" is not among them: a token can expire in transit, so the client retries. */
 export const MEDIA_REFUSALS = ['forbidden', 'conflict', 'invalid', 'notFound'] as const;
 
 export type MediaRefusal = (typeof MEDIA_REFUSALS)[number];
