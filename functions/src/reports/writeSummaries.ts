@@ -4,7 +4,7 @@ import { isEffectiveReport, type ReportSummary } from '../../../src/domain/repor
 import { isBillingPending } from '../../../src/domain/summaries/billingPending';
 import { getVisitKey } from '../../../src/domain/summaries/reconcileSummaries';
 import {
-  encodeReportRow,
+  encodeWeeklyRows,
   getVisitWeekStart,
   getWeeklySummaryId,
 } from '../../../src/domain/summaries/weeklySummary';
@@ -32,7 +32,7 @@ function mergeWeeklyRows(writer: DocumentWriter, documentId: string, rows: Repor
     companyId: rows[0].companyId,
     userId: rows[0].userId,
     weekStart: getVisitWeekStart(rows[0]),
-    rows: Object.fromEntries(rows.map(row => [row.id, encodeReportRow(row)])),
+    ...encodeWeeklyRows(rows),
     billingPendingIds: firstTransform,
   };
   writer.set(reference, fields, { merge: true });

@@ -1,7 +1,7 @@
 import { buildDeliveryLine, buildSealedReport } from '../../../tests/support/builders';
 import type { ReportRow } from '../reports/reportSummary';
 import { toReportRow } from './createReportSummary';
-import { decodeWeeklySummary, encodeReportRow, getWeeklySummaryId } from './weeklySummary';
+import { decodeWeeklySummary, encodeWeeklyRows, getWeeklySummaryId } from './weeklySummary';
 
 const ordinaryRow = toReportRow(
   buildSealedReport({
@@ -12,22 +12,48 @@ const ordinaryRow = toReportRow(
   }),
 );
 
-const VERSION_1_ROW =
-  '[1,1793610000000,1800000,30,60,"Anna Weber","customer-1","Café Nord","_abc","M-00417",' +
-  '"WMF 1500 S+",["activity-1"],["Cleaning"],[["article-1","Espresso beans",2.5,"kg",18.9]],' +
-  '1200,1450,250,250,"EUR",60,null]';
+const VERSION_1_FIELDS = {
+  rows: {
+    [ordinaryRow.id]:
+      '[1,1793610000000,1800000,30,60,"Anna Weber","customer-1","Café Nord","_abc","M-00417",' +
+      '"WMF 1500 S+","de1ad0fe6c02",[["13d7ff1b0274",2.5]],1200,1450,250,250,"EUR",60,null]',
+  },
+  sharedValues: {
+    de1ad0fe6c02: '[["activity-1"],["Cleaning"]]',
+    '13d7ff1b0274': '["article-1","Espresso beans","kg",18.9]',
+  },
+};
 
-function decodeRow(rowJson: string): ReportRow {
-  const { id, companyId, userId } = ordinaryRow;
-  return decodeWeeklySummary({ companyId, userId, rows: { [id]: rowJson } })[0];
+function decodeRows(fields: ReturnType<typeof encodeWeeklyRows>): ReportRow[] {
+  const { companyId, userId } = ordinaryRow;
+  return decodeWeeklySummary({ companyId, userId, ...fields });
 }
 
 it('opens a stored row of format version 1', () => {
-  expect(decodeRow(VERSION_1_ROW)).toEqual(ordinaryRow);
+  expect(decodeRows(VERSION_1_FIELDS)).toEqual([ordinaryRow]);
 });
 
 it('omits the default state and everything that the document holds', () => {
-  expect(encodeReportRow(ordinaryRow)).toBe(VERSION_1_ROW);
+  expect(encodeWeeklyRows([ordinaryRow])).toEqual(VERSION_1_FIELDS);
+});
+
+it('stores a value that two rows share once', () => {
+  const { sharedValues } = encodeWeeklyRows([ordinaryRow, { ...ordinaryRow, id: 'r2' }]);
+
+  expect(sharedValues).toEqual(VERSION_1_FIELDS.sharedValues);
+});
+
+it('keeps the sealed price of each row when an article is repriced', () => {
+  const repricedRow = {
+    ...ordinaryRow,
+    id: 'r2',
+    deliveryLines: [{ ...ordinaryRow.deliveryLines[0], unitPrice: 25 }],
+  };
+
+  expect(decodeRows(encodeWeeklyRows([ordinaryRow, repricedRow]))).toEqual([
+    ordinaryRow,
+    repricedRow,
+  ]);
 });
 
 it.each<Partial<ReportRow>>([
@@ -41,11 +67,11 @@ it.each<Partial<ReportRow>>([
 ])('restores a row with %j', fields => {
   const row = { ...ordinaryRow, ...fields };
 
-  expect(decodeRow(encodeReportRow(row))).toEqual(row);
+  expect(decodeRows(encodeWeeklyRows([row]))).toEqual([row]);
 });
 
 it('refuses an unknown format version', () => {
-  expect(() => decodeRow('[2]')).toThrow('formatVersion 2');
+  expect(() => decodeRows({ rows: { r1: '[2]' }, sharedValues: {} })).toThrow('formatVersion 2');
 });
 
 it('assigns a visit to the week of its local date', () => {
