@@ -1,5 +1,9 @@
-import { useDeferredValue, useMemo } from 'react';
-import { useStackNavigation, type ScreenProps } from '../../../core/navigation/routes';
+import { memo, useDeferredValue, useMemo } from 'react';
+import {
+  useStackNavigation,
+  type ReportListParams,
+  type ScreenProps,
+} from '../../../core/navigation/routes';
 import { useToday } from '../../../core/services/clockHooks';
 import { calculateTotals } from '../../../domain/analysis/reportTotals';
 import { formatCount, formatNumber } from '../../../domain/common/numberFormat';
@@ -10,7 +14,7 @@ import {
   sortNewestFirst,
 } from '../../../domain/reports/reportFilter';
 import type { ReportRow } from '../../../domain/reports/reportSummary';
-import { formatRangeForFileName } from '../../../domain/time/period';
+import { formatRangeForFileName, type Period } from '../../../domain/time/period';
 import { formatDuration } from '../../../domain/time/timeFormat';
 import { Page } from '../../../shared/components/layout/Page';
 import { DataTable } from '../../../shared/components/lists/DataTable';
@@ -47,13 +51,42 @@ function formatTotals(rows: readonly ReportRow[]): string {
   ]);
 }
 
+interface ReportTableProps {
+  table: SortedTable<ReportRow>;
+  period: Period;
+  isPeriodEmpty: boolean;
+  scrollResetKey: string;
+  onParamsChange(params: ReportListParams): void;
+}
+
+/** Memoised, so that a keystroke renders the rows once, with the deferred search text. */
+const ReportTable = memo(
+  ({ period, isPeriodEmpty, onParamsChange, ...tableProps }: ReportTableProps) => {
+    const navigation = useStackNavigation();
+    const today = useToday();
+    return (
+      <DataTable
+        {...tableProps}
+        describeItem={row => describeReportRowWithFigures(row, today)}
+        onItemPress={row => navigation.navigate('ReportDetail', { reportId: row.id })}
+        emptyContent={
+          isPeriodEmpty ? (
+            <EmptyPeriodPanel period={period} onChange={onParamsChange} />
+          ) : (
+            <NoMatchPanel onClear={() => onParamsChange(NO_FILTERS)} />
+          )
+        }
+      />
+    );
+  },
+);
+
 export function ReportListScreen({
   route: { params = {} },
   navigation: { setParams },
 }: ScreenProps<'Reports'>) {
   const { userId, customerId, machineId, activityId, sort = 'date', direction = 'desc' } = params;
-  const navigation = useStackNavigation();
-  const today = useToday();
+  const search = useDeferredValue(params.search ?? '');
   const period = usePeriod(params);
   const query = useReportRows(period);
   const buildExportTables = useReportExport(query.rows?.length ?? 0);
@@ -64,22 +97,21 @@ export function ReportListScreen({
     () => sortByColumn(periodRows, REPORT_COLUMNS, { key: sort, direction }),
     [periodRows, sort, direction],
   );
-  const foundRows = useSearchResults(
-    sortedRows,
-    getReportSearchText,
-    useDeferredValue(params.search ?? ''),
-  );
+  const foundRows = useSearchResults(sortedRows, getReportSearchText, search);
   const rows = useMemo(
     () => filterReportRows(foundRows, { userId, customerId, machineId, activityId }),
     [foundRows, userId, customerId, machineId, activityId],
   );
   const totalsText = useMemo(() => formatTotals(rows), [rows]);
-  const table: SortedTable<ReportRow> = {
-    items: rows,
-    columns: REPORT_COLUMNS,
-    sortOrder: { key: sort, direction },
-    onSortChange: order => setParams({ sort: order.key, direction: order.direction }),
-  };
+  const table = useMemo<SortedTable<ReportRow>>(
+    () => ({
+      items: rows,
+      columns: REPORT_COLUMNS,
+      sortOrder: { key: sort, direction },
+      onSortChange: order => setParams({ sort: order.key, direction: order.direction }),
+    }),
+    [rows, sort, direction, setParams],
+  );
 
   return (
     <Page
@@ -99,18 +131,19 @@ export function ReportListScreen({
         <SortChip table={table} />
       </ReportFilterBar>
       {query.rows ? (
-        <DataTable
+        <ReportTable
           table={table}
-          scrollResetKey={JSON.stringify(params)}
-          describeItem={row => describeReportRowWithFigures(row, today)}
-          onItemPress={row => navigation.navigate('ReportDetail', { reportId: row.id })}
-          emptyContent={
-            periodRows.length > 0 ? (
-              <NoMatchPanel onClear={() => setParams(NO_FILTERS)} />
-            ) : (
-              <EmptyPeriodPanel period={period} onChange={setParams} />
-            )
-          }
+          period={period}
+          isPeriodEmpty={periodRows.length === 0}
+          scrollResetKey={JSON.stringify([
+            period,
+            userId,
+            customerId,
+            machineId,
+            activityId,
+            search,
+          ])}
+          onParamsChange={setParams}
         />
       ) : (
         <PageQueryFallback query={query} />
