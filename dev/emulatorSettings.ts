@@ -1,6 +1,5 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import type { FirebaseSettings } from '../src/core/firebase/firebaseSettings';
 import { FUNCTIONS_REGION } from '../src/domain/common/functionsRegion';
 import { EMULATOR_HOST, type EmulatorSuite } from './emulatorSuites';
@@ -11,11 +10,10 @@ export function createEmulatorSettings(
 ): FirebaseSettings {
   return {
     options: { projectId, apiKey: 'emulator-api-key' },
-    mediaEndpointUrl: `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/handleMediaRequest`,
-    configureServices({ auth, firestore, functions }) {
+    functionsUrl: `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`,
+    configureServices({ auth, firestore }) {
       connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
       connectFirestoreEmulator(firestore, host, ports.firestore);
-      connectFunctionsEmulator(functions, host, ports.functions);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { indexedDBLocalPersistence } from 'firebase/auth';
-import type { FirebaseSettings } from '../src/core/firebase/firebaseSettings';
+import { getMediaEndpointUrl, type FirebaseSettings } from '../src/core/firebase/firebaseSettings';
 import { initializeFirebase } from '../src/core/firebase/initializeFirebase';
 import { createHttpMediaStore } from '../src/core/media/httpMediaStore';
 import type { AppServices } from '../src/core/services/appServices';
@@ -16,7 +16,7 @@ export function createBrowserServices(settings: FirebaseSettings): AppServices {
   return {
     firebase,
     mediaStore: createHttpMediaStore({
-      endpointUrl: settings.mediaEndpointUrl,
+      endpointUrl: getMediaEndpointUrl(settings),
       auth: firebase.auth,
     }),
     keyValueStorage: createAsyncStorage('brewslip'),

@@ -4,6 +4,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { startBackgroundSync } from '../../src/app/backgroundSync';
 import { loadUserStore } from '../../src/app/loadUserStore';
+import { getMediaEndpointUrl } from '../../src/core/firebase/firebaseSettings';
 import { initializeFirebase } from '../../src/core/firebase/initializeFirebase';
 import { restartFirestoreOnReconnection } from '../../src/core/firebase/reconnection';
 import { createHttpMediaStore } from '../../src/core/media/httpMediaStore';
@@ -48,7 +49,7 @@ export function startAppProcess({ suite, device, appName, interceptWrite }: AppP
     ),
     firebase,
     mediaStore: createHttpMediaStore({
-      endpointUrl: settings.mediaEndpointUrl,
+      endpointUrl: getMediaEndpointUrl(settings),
       auth: firebase.auth,
     }),
   };

@@ -1,5 +1,6 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { createEmulatorSettings } from '../../dev/emulatorSettings';
+import { getMediaEndpointUrl } from '../../src/core/firebase/firebaseSettings';
 import { toDocumentData } from '../../src/core/firebase/documentData';
 import { createHttpMediaStore } from '../../src/core/media/httpMediaStore';
 import type { MediaStore } from '../../src/core/media/mediaStore';
@@ -13,7 +14,7 @@ import type { CompanyWithMachine } from './testCompany';
 import { waitUntil } from './waitUntil';
 import { TEST_SUITE } from './testSuite';
 
-export const MEDIA_ENDPOINT_URL = createEmulatorSettings(TEST_SUITE).mediaEndpointUrl;
+export const MEDIA_ENDPOINT_URL = getMediaEndpointUrl(createEmulatorSettings(TEST_SUITE));
 
 /** Builds a report by the company's technician for `customer` and `machine`. */
 export function buildMachineReport(

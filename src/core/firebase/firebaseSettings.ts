@@ -5,7 +5,8 @@ import type { FirebaseServices } from '../services/appServices';
 /** Identifies the backend that an entry point connects to. */
 export interface FirebaseSettings {
   options: FirebaseOptions;
-  mediaEndpointUrl: string;
+  /** The URL to which a function's name is appended. */
+  functionsUrl: string;
   /** Runs once, before the first request. */
   configureServices?(services: FirebaseServices): void;
 }
@@ -16,6 +17,10 @@ export function createProjectSettings(options: FirebaseOptions): FirebaseSetting
   }
   return {
     options,
-    mediaEndpointUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net/handleMediaRequest`,
+    functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
   };
+}
+
+export function getMediaEndpointUrl(settings: FirebaseSettings): string {
+  return `${settings.functionsUrl}/handleMediaRequest`;
 }

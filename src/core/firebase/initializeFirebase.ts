@@ -7,7 +7,6 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion';
 import type { FirebaseServices } from '../services/appServices';
 import type { FirebaseSettings } from './firebaseSettings';
 
@@ -27,7 +26,8 @@ export function initializeFirebase(
   const services = {
     auth: initializeAuth(app, { persistence }),
     firestore: createFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    // A region would not work here: React Native's URL parses it, so the SDK takes it for a domain.
+    functions: getFunctions(app, settings.functionsUrl),
   };
   settings.configureServices?.(services);
   return services;

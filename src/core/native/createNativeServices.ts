@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
-import type { FirebaseSettings } from '../firebase/firebaseSettings';
+import { getMediaEndpointUrl, type FirebaseSettings } from '../firebase/firebaseSettings';
 import { initializeFirebase } from '../firebase/initializeFirebase';
 import { createHttpMediaStore } from '../media/httpMediaStore';
 import type { AppServices } from '../services/appServices';
@@ -23,7 +23,7 @@ export function createNativeServices(settings: FirebaseSettings): AppServices {
   return {
     firebase,
     mediaStore: createHttpMediaStore({
-      endpointUrl: settings.mediaEndpointUrl,
+      endpointUrl: getMediaEndpointUrl(settings),
       auth: firebase.auth,
     }),
     keyValueStorage: createAsyncStorage('brewslip'),
