@@ -35,8 +35,8 @@ function recordInspection({ summary, problems }: ReportInspection): Promise<void
 /** True for a document without an author, and for a write that exceeds a Firestore limit. */
 function isPermanentFailure(error: unknown): boolean {
   if (error instanceof Error && 'code' in error && error.code === GrpcStatus.INVALID_ARGUMENT) {
-    // Firestore reports an expired transaction with the same code.
-    return !error.message.includes('transaction has expired');
+    // Firestore reports an expired or closed transaction with the same code.
+    return !/transaction (has expired|is invalid)/i.test(error.message);
   }
   return error instanceof ZodError;
 }
