@@ -70,6 +70,15 @@ body {
   flex-direction: column;
 }
 
+/*
+ * The stack navigator hides a covered screen with `display: none`. Its list would then measure each
+ * row as 0 px high and render all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* `body` outranks the class rules that React Native for Web generates, and includes dialogs. */
 body :focus-visible {
   outline: 2px solid var(--accent);
