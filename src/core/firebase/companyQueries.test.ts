@@ -27,7 +27,7 @@ const SAMPLE_ARGUMENTS: { [Name in keyof CompanyQueries]: Parameters<CompanyQuer
   queryWeeks: [['2027-01-04', '2027-01-11']],
   queryUserWeeks: [['2027-01-04', '2027-01-11', 'user-1']],
   queryUnbilledWeeks: [[]],
-  queryByIds: [['reports', ['report-1']]],
+  queryStatementsById: [[['statement-1']]],
   queryReports: [[0, 1]],
   queryFlaggedSummaries: [[]],
   queryCustomerSummaries: [['customer-1']],

@@ -45,8 +45,8 @@ export function createCompanyQueries(firestore: Firestore, companyId: string) {
     queryUserWeeks: (firstWeek: LocalDate, lastWeek: LocalDate, userId: string) =>
       query(buildWeekQuery(firstWeek, lastWeek), where('userId', '==', userId)),
     queryUnbilledWeeks: () => buildQuery('weeklySummaries', where('billingPendingIds', '!=', [])),
-    queryByIds: (collectionName: 'reports' | 'billingStatements', ids: string[]) =>
-      buildQuery(collectionName, where(documentId(), 'in', ids)),
+    queryStatementsById: (ids: string[]) =>
+      buildQuery('billingStatements', where(documentId(), 'in', ids)),
     queryReports: (startMs: number, endMs: number) =>
       buildQuery(
         'reports',

@@ -13,7 +13,7 @@ export function useStatementReader() {
   return async function readStatements(statementIds: string[]): Promise<BillingStatement[]> {
     const pages = await Promise.all(
       chunkItems(statementIds, MAX_IDS_PER_QUERY).map(ids =>
-        readServerQuery(networkStatus, queries.queryByIds('billingStatements', ids)),
+        readServerQuery(networkStatus, queries.queryStatementsById(ids)),
       ),
     );
     const statements = pages.flat().map(decodeSnapshot) as BillingStatement[];
