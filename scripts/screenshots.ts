@@ -3,8 +3,8 @@ import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { seedDemoData } from '../dev/demo/seedDemoData';
 import { SCREENSHOT_SUITE } from '../dev/emulatorSuites';
-import { TOURS } from '../dev/tours/allTours';
-import { openTourPage, visitVariants, type SceneKind } from '../dev/tours/tour';
+import { SCENARIOS } from '../dev/scenarios/allScenarios';
+import { openScenarioPage, visitVariants, type ScreenKind } from '../dev/scenarios/scenario';
 import { launchChromium } from './lib/chromium';
 import { runMain } from './lib/commandLine';
 import { runWithEmulators } from './lib/emulators';
@@ -14,24 +14,24 @@ const OUTPUT_DIRECTORY = 'screenshots';
 /** The longest fade or scroll animation in the app. */
 const ANIMATION_MS = 350;
 
-function captureScene(page: Page, name: string, kind: SceneKind = 'state'): Promise<void> {
+function captureScreen(page: Page, name: string, kind: ScreenKind = 'state'): Promise<void> {
   return visitVariants(page, kind, async variant => {
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
   });
 }
 
-async function captureTours(): Promise<number> {
+async function captureScenarios(): Promise<number> {
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   const [webApp, browser] = await Promise.all([
     serveWebApp(SCREENSHOT_SUITE),
     launchChromium(),
     seedDemoData(SCREENSHOT_SUITE),
   ]);
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
-    console.log(`Capturing ${tourName}…`);
-    const page = await openTourPage(browser, webApp.url);
-    await runTour({ page, recordScene: (name, kind) => captureScene(page, name, kind) });
+  for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+    console.log(`Capturing ${scenarioName}…`);
+    const page = await openScenarioPage(browser, webApp.url);
+    await runScenario({ page, recordScreen: (name, kind) => captureScreen(page, name, kind) });
     await page.context().close();
   }
   await Promise.all([browser.close(), webApp.stop()]);
@@ -39,4 +39,4 @@ async function captureTours(): Promise<number> {
   return 0;
 }
 
-runMain(() => runWithEmulators(SCREENSHOT_SUITE, captureTours));
+runMain(() => runWithEmulators(SCREENSHOT_SUITE, captureScenarios));

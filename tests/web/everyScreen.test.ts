@@ -2,13 +2,13 @@ import type { AxeResults } from 'axe-core';
 import type { Page } from 'playwright-core';
 import { seedDemoData } from '../../dev/demo/seedDemoData';
 import { getAdminEnvironment } from '../../dev/emulatorSuites';
-import { TOURS } from '../../dev/tours/allTours';
-import { PHONE_VIEWPORT, visitVariants } from '../../dev/tours/tour';
+import { SCENARIOS } from '../../dev/scenarios/allScenarios';
+import { PHONE_VIEWPORT, visitVariants } from '../../dev/scenarios/scenario';
 import { getDatabase } from '../../functions/src/common/database';
 import { TEST_SUITE } from '../support/testSuite';
 import { setUpWebApp } from './support/webAppFixture';
 
-/** Chromium and Firestore log each request that a tour refuses or cuts off on purpose. */
+/** Chromium and Firestore log each request that a scenario refuses or cuts off on purpose. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource|Could not reach Cloud Firestore/;
 
 /** The markup differs between the phone and desktop layouts, and the colours between the themes. */
@@ -53,24 +53,24 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
   }).map(element => 'overflow of "' + element.textContent + '"')`);
 }
 
-it.each(Object.entries(TOURS))(
+it.each(Object.entries(SCENARIOS))(
   'shows the %s screens without a console error, overflow or serious accessibility violation',
-  async (_tourName, runTour) => {
+  async (_scenarioName, runScenario) => {
     const page = await openPage('/', { viewport: PHONE_VIEWPORT });
     await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
     const problems: string[] = [];
     collectConsoleErrors(page, problems);
     await page.reload();
 
-    await runTour({
+    await runScenario({
       page,
-      recordScene: (sceneName, kind = 'state') =>
+      recordScreen: (screenName, kind = 'state') =>
         visitVariants(page, kind, async variant => {
           const violations = AXE_VARIANT_NAMES.includes(variant.name)
             ? await listSeriousViolations(page)
             : [];
           const findings = [...violations, ...(await listOverflowingTexts(page))];
-          problems.push(...findings.map(finding => `${sceneName} (${variant.name}): ${finding}`));
+          problems.push(...findings.map(finding => `${screenName} (${variant.name}): ${finding}`));
         }),
     });
 

@@ -5,8 +5,8 @@ import {
   findControl,
   scanCode,
   waitForText,
-} from '../../dev/tours/pageActions';
-import { PHONE_VIEWPORT } from '../../dev/tours/tour';
+} from '../../dev/scenarios/pageActions';
+import { PHONE_VIEWPORT } from '../../dev/scenarios/scenario';
 import { createCompanyWithMachine } from '../support/testCompany';
 import { setUpWebApp } from './support/webAppFixture';
 

@@ -5,7 +5,7 @@ import {
   clickDialogButton,
   findControl,
   waitForText,
-} from '../../dev/tours/pageActions';
+} from '../../dev/scenarios/pageActions';
 import { getReportNumber } from '../../src/domain/reports/reportNumber';
 import { parseCsvRecords } from '../support/parseCsv';
 import { createCompanyWithThreeReports } from '../support/recentReports';

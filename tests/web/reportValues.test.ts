@@ -1,5 +1,5 @@
 import { read, utils } from 'xlsx';
-import { openPath, waitForText } from '../../dev/tours/pageActions';
+import { openPath, waitForText } from '../../dev/scenarios/pageActions';
 import type { Report } from '../../src/domain/reports/report';
 import { parseCsvRecords } from '../support/parseCsv';
 import { submitRecentReports } from '../support/recentReports';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
-import { clickControl, submitSignIn } from '../../../dev/tours/pageActions';
+import { clickControl, submitSignIn } from '../../../dev/scenarios/pageActions';
 import type { User } from '../../../src/domain/company/user';
 import { registerCleanup } from '../../support/cleanup';
 import { TEST_PASSWORD } from '../../support/emulatorAccounts';

@@ -7,9 +7,9 @@ import {
   waitForText,
   waitUntilLoaded,
 } from './pageActions';
-import { signInToDemo, type SceneKind, type TourContext } from './tour';
+import { signInToDemo, type ScreenKind, type ScenarioContext } from './scenario';
 
-/** The screens that read from the server, by scene name. */
+/** The screens that read from the server, by screen name. */
 const SERVER_SCREEN_PATHS = {
   overview: '/',
   reports: '/reports',
@@ -31,19 +31,19 @@ const CACHED_SCREEN_PATHS = {
 };
 
 async function recordPaths(
-  { page, recordScene }: TourContext,
+  { page, recordScreen }: ScenarioContext,
   pathsByName: Record<string, string>,
   suffix: string,
-  kind: SceneKind,
+  kind: ScreenKind,
 ): Promise<void> {
   for (const [name, path] of Object.entries(pathsByName)) {
     await openPath(page, path);
     await waitUntilLoaded(page);
-    await recordScene(name + suffix, kind);
+    await recordScreen(name + suffix, kind);
   }
 }
 
-export async function runOfficeListTour(context: TourContext): Promise<void> {
+export async function runOfficeListScenario(context: ScenarioContext): Promise<void> {
   await signInToDemo(context.page, 'jana@example.com');
   const paths = {
     ...SERVER_SCREEN_PATHS,
@@ -57,20 +57,23 @@ export async function runOfficeListTour(context: TourContext): Promise<void> {
   await recordPaths(context, { menu: '/menu' }, '', 'phone');
 }
 
-export async function runOfficeDetailTour({ page, recordScene }: TourContext): Promise<void> {
+export async function runOfficeDetailScenario({
+  page,
+  recordScreen,
+}: ScenarioContext): Promise<void> {
   async function recordAfterClick(
     controlName: string | RegExp,
-    sceneName: string,
-    kind: SceneKind = 'office',
+    screenName: string,
+    kind: ScreenKind = 'office',
   ) {
     await clickControl(page, controlName);
     await waitUntilLoaded(page);
-    await recordScene(sceneName, kind);
+    await recordScreen(screenName, kind);
   }
 
-  async function recordDialog(controlName: string, sceneName: string, kind: SceneKind = 'state') {
+  async function recordDialog(controlName: string, screenName: string, kind: ScreenKind = 'state') {
     await clickControl(page, controlName);
-    await recordScene(sceneName, kind);
+    await recordScreen(screenName, kind);
     await clickDialogButton(page, 'Close');
   }
 
@@ -116,25 +119,25 @@ export async function runOfficeDetailTour({ page, recordScene }: TourContext): P
     await openPath(page, `/${name}`);
     await fillField(page, 'Search', 'xyz');
     await waitForText(page, 'Nothing matches');
-    await recordScene(`${name}-no-match`);
+    await recordScreen(`${name}-no-match`);
   }
 }
 
-export async function runOfficeConnectionTour(context: TourContext): Promise<void> {
-  const { page, recordScene } = context;
+export async function runOfficeConnectionScenario(context: ScenarioContext): Promise<void> {
+  const { page, recordScreen } = context;
   await signInToDemo(page, 'jana@example.com');
   await openPath(page, '/reports');
   await waitUntilLoaded(page);
   await page.route(/google\.firestore/, () => {});
   await clickControl(page, 'Export');
   await clickDialogButton(page, 'Excel');
-  await recordScene('reports-export-working');
+  await recordScreen('reports-export-working');
 
   await page.goto('/menu');
   await waitForText(page, 'Master data');
   for (const [name, path] of Object.entries(SERVER_SCREEN_PATHS)) {
     await openPath(page, path);
-    await recordScene(`${name}-loading`);
+    await recordScreen(`${name}-loading`);
   }
 
   await page.goto('/menu');
@@ -148,7 +151,7 @@ export async function runOfficeConnectionTour(context: TourContext): Promise<voi
   await openPath(page, '/settings');
   await clickControl(page, 'Save');
   await waitForText(page, 'This needs a connection');
-  await recordScene('settings-offline');
+  await recordScreen('settings-offline');
 }
 
 const CUSTOMER_LIST = [
@@ -159,22 +162,22 @@ const CUSTOMER_LIST = [
   '1003;;Am Hafen 1;18055;Rostock;',
 ].join('\n');
 
-export async function runOnboardingTour(context: TourContext): Promise<void> {
-  const { page, recordScene } = context;
+export async function runOnboardingScenario(context: ScenarioContext): Promise<void> {
+  const { page, recordScreen } = context;
   await signInToDemo(page, 'new-manager@example.com');
   await recordPaths(context, { ...SERVER_SCREEN_PATHS, ...CACHED_SCREEN_PATHS }, '-empty', 'state');
   await recordPaths(context, { 'report-not-found': '/reports/unknown' }, '', 'state');
   await recordPaths(context, { 'first-steps': '/' }, '', 'office');
 
   await clickControl(page, 'Import customers');
-  await recordScene('import', 'office');
+  await recordScreen('import', 'office');
   await chooseFile(page, 'Choose file', 'kunden.csv', 'Name\n"Café Müller');
   await page.getByRole('alert').waitFor();
-  await recordScene('import-refused');
+  await recordScreen('import-refused');
   await chooseFile(page, 'Choose file', 'kunden.csv', CUSTOMER_LIST);
   await waitForText(page, 'Columns in your file');
-  await recordScene('import-preview', 'office');
+  await recordScreen('import-preview', 'office');
   await clickControl(page, 'Import 2 rows');
   await waitForText(page, '2 customers imported');
-  await recordScene('import-result', 'office');
+  await recordScreen('import-result', 'office');
 }

@@ -5,36 +5,36 @@ import { submitSignIn, waitForPaint } from './pageActions';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** A "state" is shown at phone size only. The others also appear in the dark theme and at more widths. */
-export type SceneKind = 'state' | 'phone' | 'office';
+export type ScreenKind = 'state' | 'phone' | 'office';
 
-export interface TourContext {
+export interface ScenarioContext {
   page: Page;
-  /** Called whenever the page shows a scene, to take its picture or to check it. */
-  recordScene(name: string, kind?: SceneKind): Promise<void>;
+  /** Called whenever the page shows a screen, to take its picture or to check it. */
+  recordScreen(name: string, kind?: ScreenKind): Promise<void>;
 }
 
 /** Walks through screens of the browser preview, with the demo companies. */
-export type Tour = (context: TourContext) => Promise<void>;
+export type Scenario = (context: ScenarioContext) => Promise<void>;
 
-export interface SceneVariant {
+export interface ScreenVariant {
   name: string;
   viewport: { width: number; height: number };
   colorScheme: 'light' | 'dark';
 }
 
-const DEFAULT_VARIANT: SceneVariant = {
+const DEFAULT_VARIANT: ScreenVariant = {
   name: '390',
   viewport: PHONE_VIEWPORT,
   colorScheme: 'light',
 };
 
-const PHONE_VARIANTS: SceneVariant[] = [
+const PHONE_VARIANTS: ScreenVariant[] = [
   DEFAULT_VARIANT,
   { name: '390-dark', viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
   { name: '320', viewport: { width: 320, height: 640 }, colorScheme: 'light' },
 ];
 
-const VARIANTS_BY_KIND: Record<SceneKind, SceneVariant[]> = {
+const VARIANTS_BY_KIND: Record<ScreenKind, ScreenVariant[]> = {
   state: [DEFAULT_VARIANT],
   phone: PHONE_VARIANTS,
   office: [
@@ -44,7 +44,7 @@ const VARIANTS_BY_KIND: Record<SceneKind, SceneVariant[]> = {
   ],
 };
 
-async function applyVariant(page: Page, { viewport, colorScheme }: SceneVariant): Promise<void> {
+async function applyVariant(page: Page, { viewport, colorScheme }: ScreenVariant): Promise<void> {
   await page.mouse.move(0, 0);
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
@@ -56,8 +56,8 @@ async function applyVariant(page: Page, { viewport, colorScheme }: SceneVariant)
 
 export async function visitVariants(
   page: Page,
-  kind: SceneKind,
-  visitVariant: (variant: SceneVariant) => Promise<void>,
+  kind: ScreenKind,
+  visitVariant: (variant: ScreenVariant) => Promise<void>,
 ): Promise<void> {
   for (const variant of VARIANTS_BY_KIND[kind]) {
     await applyVariant(page, variant);
@@ -66,7 +66,7 @@ export async function visitVariants(
   await applyVariant(page, DEFAULT_VARIANT);
 }
 
-export async function openTourPage(browser: Browser, appUrl: string): Promise<Page> {
+export async function openScenarioPage(browser: Browser, appUrl: string): Promise<Page> {
   const context = await browser.newContext({
     baseURL: appUrl,
     viewport: PHONE_VIEWPORT,

@@ -8,153 +8,159 @@ import {
   waitForText,
   waitUntilLoaded,
 } from './pageActions';
-import { signInToDemo, type TourContext } from './tour';
+import { signInToDemo, type ScenarioContext } from './scenario';
 
-async function fillReportForm({ page, recordScene }: TourContext): Promise<void> {
+async function fillReportForm({ page, recordScreen }: ScenarioContext): Promise<void> {
   await clickControl(page, 'Lighting: Fault');
   await clickControl(page, 'Continue');
   await waitForText(page, 'Choose at least one activity');
-  await recordScene('report-form-invalid');
+  await recordScreen('report-form-invalid');
   await clickControl(page, 'Lighting: OK');
   await clickControl(page, 'Activities: same as last time');
   await clickControl(page, 'Goods: same as last time');
   await findControl(page, 'Activities: same as last time').scrollIntoViewIfNeeded();
-  await recordScene('report-form', 'phone');
+  await recordScreen('report-form', 'phone');
   await clickControl(page, 'Add article');
-  await recordScene('report-form-article-picker');
+  await recordScreen('report-form-article-picker');
   await clickDialogButton(page, 'Close');
 
   await fillField(page, 'Counter reading', '30');
   await clickControl(page, 'Continue');
   await waitForText(page, 'Counter replaced or reset?');
-  await recordScene('report-form-counter-question');
+  await recordScreen('report-form-counter-question');
   const previousReading = Number(
     (await page.getByText(/^Previous:/).innerText()).replace(/\D/g, ''),
   );
   await fillField(page, 'Counter reading', String(previousReading + 250));
   await clickControl(page, 'Start:');
-  await recordScene('time-picker', 'phone');
+  await recordScreen('time-picker', 'phone');
   await clickDialogButton(page, 'Close');
   await clickControl(page, 'Add photo');
   await findControl(page, 'Take photo').waitFor();
-  await recordScene('photo-camera', 'phone');
+  await recordScreen('photo-camera', 'phone');
   await clickControl(page, 'Take photo');
   await clickControl(page, 'Enlarge photo 1');
-  await recordScene('photo-enlarged');
+  await recordScreen('photo-enlarged');
   await clickDialogButton(page, 'Close');
   await fillField(page, 'Remarks', 'Milk hose replaced.');
   await findControl(page, 'Delete draft').scrollIntoViewIfNeeded();
-  await recordScene('report-form-end', 'phone');
+  await recordScreen('report-form-end', 'phone');
 }
 
-export async function runReportTour(context: TourContext): Promise<void> {
-  const { page, recordScene } = context;
+export async function runReportScenario(context: ScenarioContext): Promise<void> {
+  const { page, recordScreen } = context;
   await signInToDemo(page, 'anna@example.com');
   await clickControl(page, 'New report');
   await waitUntilLoaded(page);
-  await recordScene('customer-picker', 'phone');
+  await recordScreen('customer-picker', 'phone');
   await fillField(page, 'Search', 'cafe nord');
   await clickControl(page, 'Café Nord');
-  await recordScene('scan', 'phone');
+  await recordScreen('scan', 'phone');
   await scanCode(page, 'M-00417');
-  await recordScene('scan-found', 'phone');
+  await recordScreen('scan-found', 'phone');
   await clickControl(page, 'Start report');
   await fillReportForm(context);
 
   await clickControl(page, 'Back');
-  await recordScene('home', 'phone');
+  await recordScreen('home', 'phone');
   await clickControl(page, 'Delete draft');
-  await recordScene('home-delete-draft');
+  await recordScreen('home-delete-draft');
   await clickDialogButton(page, 'Cancel');
   await clickControl(page, /Resume/);
   await clickControl(page, 'Continue');
-  await recordScene('signatures', 'phone');
+  await recordScreen('signatures', 'phone');
   await clickControl(page, 'Finish');
   await waitForText(page, 'Customer signature required');
-  await recordScene('signatures-invalid');
+  await recordScreen('signatures-invalid');
   await fillField(page, 'Name of signer', 'Mia Petersen');
   await drawSignature(page, 'Customer signature');
   await drawSignature(page, 'Employee signature');
-  await recordScene('signatures-signed', 'phone');
+  await recordScreen('signatures-signed', 'phone');
 
   await page.context().setOffline(true);
   await clickControl(page, 'Finish');
   await waitForText(page, 'Report sealed');
-  await recordScene('home-offline');
+  await recordScreen('home-offline');
   await clickControl(page, 'Uploads');
-  await recordScene('uploads', 'phone');
+  await recordScreen('uploads', 'phone');
 
   await page.route(/handleMediaRequest/, route => route.abort());
   await page.context().setOffline(false);
   await waitForText(page, 'The server didn’t answer');
-  await recordScene('uploads-failed');
+  await recordScreen('uploads-failed');
   await clickControl(page, 'Back');
-  await recordScene('home-upload-failed');
+  await recordScreen('home-upload-failed');
   await page.unrouteAll();
   await clickControl(page, 'Report sealed');
   await waitForText(page, 'Unchanged since it was signed');
-  await recordScene('own-report', 'phone');
+  await recordScreen('own-report', 'phone');
   await page.getByText('Seal (SHA-256)').scrollIntoViewIfNeeded();
-  await recordScene('own-report-end', 'phone');
+  await recordScreen('own-report-end', 'phone');
   await clickControl(page, 'Share');
-  await recordScene('own-report-share');
+  await recordScreen('own-report-share');
   await clickDialogButton(page, 'Close');
   await clickControl(page, 'Correct');
   await waitForText(page, 'This replaces report');
-  await recordScene('report-form-correction');
+  await recordScreen('report-form-correction');
 }
 
-export async function runTechnicianTabTour({ page, recordScene }: TourContext): Promise<void> {
+export async function runTechnicianTabScenario({
+  page,
+  recordScreen,
+}: ScenarioContext): Promise<void> {
   await signInToDemo(page, 'ben@example.com');
   for (const tabName of ['Due', 'My reports', 'Account']) {
     await page.getByRole('tab', { name: tabName }).click();
     await waitUntilLoaded(page);
-    await recordScene(tabName.toLowerCase().replace(' ', '-'), 'phone');
+    await recordScreen(tabName.toLowerCase().replace(' ', '-'), 'phone');
   }
   await clickControl(page, 'Home');
   await clickControl(page, 'New report');
   await fillField(page, 'Search', 'Kiosk am Deich');
-  await recordScene('customer-picker-no-match');
+  await recordScreen('customer-picker-no-match');
   await clickControl(page, 'Add customer');
-  await recordScene('new-customer', 'phone');
+  await recordScreen('new-customer', 'phone');
   await clickControl(page, 'Back');
   await fillField(page, 'Search', 'Hotel');
   await clickControl(page, 'Hotel');
   await scanCode(page, 'M-00417');
-  await recordScene('scan-other-customer');
+  await recordScreen('scan-other-customer');
   await clickControl(page, 'Another machine');
   await clickControl(page, 'Enter code instead');
   await fillField(page, 'Code or serial number', 'M-90001');
-  await recordScene('scan-manual-entry');
+  await recordScreen('scan-manual-entry');
   await clickControl(page, 'Find machine');
   await waitForText(page, 'Unknown machine');
-  await recordScene('scan-unknown');
+  await recordScreen('scan-unknown');
   await clickControl(page, 'Register machine');
-  await recordScene('register-machine', 'phone');
+  await recordScreen('register-machine', 'phone');
 }
 
-export async function runNewTechnicianTour({ page, recordScene }: TourContext): Promise<void> {
+export async function runNewTechnicianScenario({
+  page,
+  recordScreen,
+}: ScenarioContext): Promise<void> {
   await page.goto('/?camera=denied');
   await signInToDemo(page, 'new-technician@example.com');
-  await recordScene('home-empty');
+  await recordScreen('home-empty');
   const emptyScreens = {
     Uploads: 'uploads-empty',
     'New report': 'customer-picker-empty',
     Scan: 'scan-camera-denied',
   };
-  for (const [controlName, sceneName] of Object.entries(emptyScreens)) {
+  for (const [controlName, screenName] of Object.entries(emptyScreens)) {
     await clickControl(page, controlName);
     await waitUntilLoaded(page);
-    await recordScene(sceneName);
+    await recordScreen(screenName);
     await clickControl(page, 'Back');
   }
   await clickControl(page, 'Due');
-  await recordScene('due-empty');
+  await recordScreen('due-empty');
   await page.context().setOffline(true);
   await clickControl(page, 'My reports');
   await waitForText(page, 'This couldn’t be loaded');
-  await recordScene('my-reports-error');
+  await recordScreen('my-reports-error');
   await page.context().setOffline(false);
   await waitForText(page, 'No reports in this period');
-  await recordScene('my-reports-empty');
+  await recordScreen('my-reports-empty');
 }
