@@ -17,6 +17,7 @@ const setupFiles = ['<rootDir>/tests/support/disableKeepAlive.js'];
 
 module.exports = {
   testTimeout: 90_000,
+  testSequencer: '<rootDir>/tests/support/testSequencer.js',
   projects: [
     {
       displayName: 'node',
