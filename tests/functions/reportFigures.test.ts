@@ -1,5 +1,6 @@
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 import { callFunction } from '../../src/core/firebase/callFunction';
+import { createShortKey } from '../../src/domain/summaries/weeklySummary';
 import { DAY_MS } from '../../src/domain/time/localTime';
 import { buildDeliveryLine } from '../support/builders';
 import { readDocument } from '../support/emulatorDatabase';
@@ -102,15 +103,15 @@ it('orders reports that arrive at once for one machine', async () => {
 });
 
 describe('the query for weeks with pending billing', () => {
-  async function listPendingIdsByWeek(): Promise<string[][]> {
+  async function listPendingKeysByWeek(): Promise<string[][]> {
     const snapshot = await getDocsFromServer(
       query(
         collection(fixture.managerClient.firestore, 'weeklySummaries'),
         where('companyId', '==', fixture.company.id),
-        where('billingPendingIds', '!=', []),
+        where('billingPendingKeys', '!=', []),
       ),
     );
-    return snapshot.docs.map(week => week.get('billingPendingIds'));
+    return snapshot.docs.map(week => week.get('billingPendingKeys'));
   }
 
   it('names a correction instead of its unbilled original', async () => {
@@ -118,7 +119,7 @@ describe('the query for weeks with pending billing', () => {
 
     const correction = await machine.submitVisit({ originalReportId: original.id, revision: 1 });
 
-    expect(await listPendingIdsByWeek()).toEqual([[correction.id]]);
+    expect(await listPendingKeysByWeek()).toEqual([[createShortKey(correction.id)]]);
   });
 
   it('omits a week with nothing left to bill', async () => {
@@ -126,6 +127,6 @@ describe('the query for weeks with pending billing', () => {
 
     await callFunction(fixture.managerClient.functions, 'voidReport', { reportId, reason: 'Test' });
 
-    expect(await listPendingIdsByWeek()).toEqual([]);
+    expect(await listPendingKeysByWeek()).toEqual([]);
   });
 });

@@ -4,6 +4,7 @@ import { isEffectiveReport, type ReportSummary } from '../../../src/domain/repor
 import { isBillingPending } from '../../../src/domain/summaries/billingPending';
 import { getVisitKey } from '../../../src/domain/summaries/reconcileSummaries';
 import {
+  createShortKey,
   encodeWeeklyRows,
   getVisitWeekStart,
   getWeeklySummaryId,
@@ -23,22 +24,22 @@ function deriveQueryFields(summary: ReportSummary) {
 /** Merges without reading, so reports of different machines never conflict on the document. */
 function mergeWeeklyRows(writer: DocumentWriter, documentId: string, rows: ReportSummary[]): void {
   const reference = getDatabase().collection('weeklySummaries').doc(documentId);
-  const pendingIdTransforms = [...groupBy(rows, isBillingPending)].map(([isPending, group]) => {
-    const ids = group.map(row => row.id);
-    return isPending ? FieldValue.arrayUnion(...ids) : FieldValue.arrayRemove(...ids);
+  const pendingKeyTransforms = [...groupBy(rows, isBillingPending)].map(([isPending, group]) => {
+    const keys = group.map(row => createShortKey(row.id));
+    return isPending ? FieldValue.arrayUnion(...keys) : FieldValue.arrayRemove(...keys);
   });
-  const [firstTransform, secondTransform] = pendingIdTransforms;
+  const [firstTransform, secondTransform] = pendingKeyTransforms;
   const fields = {
     companyId: rows[0].companyId,
     userId: rows[0].userId,
     weekStart: getVisitWeekStart(rows[0]),
     ...encodeWeeklyRows(rows),
-    billingPendingIds: firstTransform,
+    billingPendingKeys: firstTransform,
   };
   writer.set(reference, fields, { merge: true });
-  // One write carries one transform per field, so adding and removing ids takes a second write.
+  // One write carries one transform per field, so adding and removing keys takes a second write.
   if (secondTransform) {
-    writer.set(reference, { billingPendingIds: secondTransform }, { merge: true });
+    writer.set(reference, { billingPendingKeys: secondTransform }, { merge: true });
   }
 }
 

@@ -44,7 +44,7 @@ export function createCompanyQueries(firestore: Firestore, companyId: string) {
     queryWeeks: buildWeekQuery,
     queryUserWeeks: (firstWeek: LocalDate, lastWeek: LocalDate, userId: string) =>
       query(buildWeekQuery(firstWeek, lastWeek), where('userId', '==', userId)),
-    queryUnbilledWeeks: () => buildQuery('weeklySummaries', where('billingPendingIds', '!=', [])),
+    queryUnbilledWeeks: () => buildQuery('weeklySummaries', where('billingPendingKeys', '!=', [])),
     queryStatementsById: (ids: string[]) =>
       buildQuery('billingStatements', where(documentId(), 'in', ids)),
     queryReports: (startMs: number, endMs: number) =>

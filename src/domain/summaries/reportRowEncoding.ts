@@ -5,16 +5,14 @@ const ROW_FORMAT_VERSION = 1;
 
 type Bit = 0 | 1;
 
-type ArticleTuple = [
-  articleId: string,
-  articleName: string,
-  unit: string,
-  unitPrice: number | null,
-];
-type ActivitiesTuple = [activities: string[], activityLabels: string[]];
+type ArticleFields = Omit<ReportRow['deliveryLines'][number], 'quantity'>;
+type WorkFields = Pick<
+  ReportRow,
+  'userName' | 'utcOffsetMinutes' | 'activities' | 'activityLabels' | 'currency' | 'hourlyRate'
+>;
 
-/** A value that many rows of a week repeat. A row holds only its key. */
-export type SharedValue = ArticleTuple | ActivitiesTuple;
+/** Fields that many rows of a week repeat. A row holds only their key. */
+export type SharedValue = ArticleFields | WorkFields;
 
 /** The fields that have their default values in most rows, which then omit the tuple. */
 type RareFieldsTuple = [
@@ -35,21 +33,17 @@ type RowTuple = [
   startAt: number,
   durationMs: number,
   minutes: number,
-  utcOffsetMinutes: number,
-  userName: string,
   customerId: string,
   customerName: string,
   shortMachineId: string,
   machineQr: string,
   machineModel: string | null,
-  activitiesKey: string,
+  workKey: string,
   deliveryLines: [articleKey: string, quantity: number][],
   counterPrev: number | null,
   counterNow: number,
   unitsSold: number | null,
   effectiveUnitsSold: number | null,
-  currency: string,
-  hourlyRate: number | null,
   shortStatementId: string | null,
   rareFields?: RareFieldsTuple,
 ];
@@ -87,35 +81,40 @@ export function encodeReportRow(
     row.openFlags,
     row.creditStatementId,
   ];
+  const { userName, utcOffsetMinutes, activities, activityLabels, currency, hourlyRate } = row;
   const commonFields: RowTuple = [
     ROW_FORMAT_VERSION,
     row.startAt,
     row.endAt - row.startAt,
     row.minutes,
-    row.utcOffsetMinutes,
-    row.userName,
     row.customerId,
     row.customerName,
     shortenId(row.machineId, row.companyId),
     row.machineQr,
     row.machineModel,
-    storeSharedValue([row.activities, row.activityLabels]),
-    row.deliveryLines.map(line => [
-      storeSharedValue([line.articleId, line.articleName, line.unit, line.unitPrice]),
-      line.quantity,
+    storeSharedValue({
+      userName,
+      utcOffsetMinutes,
+      activities,
+      activityLabels,
+      currency,
+      hourlyRate,
+    }),
+    row.deliveryLines.map(({ articleId, articleName, unit, unitPrice, quantity }) => [
+      storeSharedValue({ articleId, articleName, unit, unitPrice }),
+      quantity,
     ]),
     row.counterPrev,
     row.counterNow,
     row.unitsSold,
     row.effectiveUnitsSold,
-    row.currency,
-    row.hourlyRate,
     row.statementId && shortenId(row.statementId, row.companyId),
   ];
   const hasDefaultRareFields = JSON.stringify(rareFields) === JSON.stringify(DEFAULT_RARE_FIELDS);
   return JSON.stringify(hasDefaultRareFields ? commonFields : [...commonFields, rareFields]);
 }
 
+/** Avoids destructuring and spreading, which are slow before the engine has optimised the code. */
 export function decodeReportRow(
   id: string,
   rowJson: string,
@@ -125,8 +124,8 @@ export function decodeReportRow(
   if (fields[0] !== ROW_FORMAT_VERSION) {
     throw new Error(`Row ${id} has formatVersion ${fields[0]}, expected ${ROW_FORMAT_VERSION}`);
   }
-  const [activities, activityLabels] = sharedValuesByKey.get(fields[11]) as ActivitiesTuple;
-  const rareFields = fields[20] ?? DEFAULT_RARE_FIELDS;
+  const work = sharedValuesByKey.get(fields[9]) as WorkFields;
+  const rareFields = fields[16] ?? DEFAULT_RARE_FIELDS;
   return {
     id,
     companyId,
@@ -134,28 +133,32 @@ export function decodeReportRow(
     startAt: fields[1],
     endAt: fields[1] + fields[2],
     minutes: fields[3],
-    utcOffsetMinutes: fields[4],
-    userName: fields[5],
-    customerId: fields[6],
-    customerName: fields[7],
-    machineId: expandId(fields[8], companyId),
-    machineQr: fields[9],
-    machineModel: fields[10],
-    activities,
-    activityLabels,
-    deliveryLines: fields[12].map(([articleKey, quantity]) => {
-      const [articleId, articleName, unit, unitPrice] = sharedValuesByKey.get(
-        articleKey,
-      ) as ArticleTuple;
-      return { articleId, articleName, quantity, unit, unitPrice };
+    utcOffsetMinutes: work.utcOffsetMinutes,
+    userName: work.userName,
+    customerId: fields[4],
+    customerName: fields[5],
+    machineId: expandId(fields[6], companyId),
+    machineQr: fields[7],
+    machineModel: fields[8],
+    activities: work.activities,
+    activityLabels: work.activityLabels,
+    deliveryLines: fields[10].map(line => {
+      const article = sharedValuesByKey.get(line[0]) as ArticleFields;
+      return {
+        articleId: article.articleId,
+        articleName: article.articleName,
+        quantity: line[1],
+        unit: article.unit,
+        unitPrice: article.unitPrice,
+      };
     }),
-    counterPrev: fields[13],
-    counterNow: fields[14],
-    unitsSold: fields[15],
-    effectiveUnitsSold: fields[16],
-    currency: fields[17],
-    hourlyRate: fields[18],
-    statementId: fields[19] && expandId(fields[19], companyId),
+    counterPrev: fields[11],
+    counterNow: fields[12],
+    unitsSold: fields[13],
+    effectiveUnitsSold: fields[14],
+    currency: work.currency,
+    hourlyRate: work.hourlyRate,
+    statementId: fields[15] && expandId(fields[15], companyId),
     originalReportId: rareFields[0],
     revision: rareFields[1],
     powerOk: rareFields[2] === 1,

@@ -15,12 +15,15 @@ const ordinaryRow = toReportRow(
 const VERSION_1_FIELDS = {
   rows: {
     [ordinaryRow.id]:
-      '[1,1793610000000,1800000,30,60,"Anna Weber","customer-1","Café Nord","_abc","M-00417",' +
-      '"WMF 1500 S+","de1ad0fe6c02",[["13d7ff1b0274",2.5]],1200,1450,250,250,"EUR",60,null]',
+      '[1,1793610000000,1800000,30,"customer-1","Café Nord","_abc","M-00417",' +
+      '"WMF 1500 S+","82bfbe5a86ef",[["b98b5dd1e75c",2.5]],1200,1450,250,250,null]',
   },
   sharedValues: {
-    de1ad0fe6c02: '[["activity-1"],["Cleaning"]]',
-    '13d7ff1b0274': '["article-1","Espresso beans","kg",18.9]',
+    '82bfbe5a86ef':
+      '{"userName":"Anna Weber","utcOffsetMinutes":60,"activities":["activity-1"],' +
+      '"activityLabels":["Cleaning"],"currency":"EUR","hourlyRate":60}',
+    b98b5dd1e75c:
+      '{"articleId":"article-1","articleName":"Espresso beans","unit":"kg","unitPrice":18.9}',
   },
 };
 
