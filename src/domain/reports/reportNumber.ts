@@ -1,4 +1,4 @@
-import { getVisitDate } from '../time/localTime';
+import { toWallClockDate } from '../time/localTime';
 import type { ReportContent } from './report';
 
 /** Crockford's Base32 alphabet omits the letters that readers confuse with digits. */
@@ -20,6 +20,9 @@ export function getReportNumberSuffix(reportId: string): string {
 export function getReportNumber(
   report: Pick<ReportContent, 'id' | 'startAt' | 'utcOffsetMinutes'>,
 ): string {
-  const datePrefix = getVisitDate(report).slice(2).replace(/-/g, '');
-  return `${datePrefix}-${getReportNumberSuffix(report.id)}`;
+  // A search numbers thousands of reports at once, for which `toISOString` is too slow.
+  const date = toWallClockDate(report.startAt, report.utcOffsetMinutes);
+  const dateDigits =
+    date.getUTCFullYear() * 10_000 + (date.getUTCMonth() + 1) * 100 + date.getUTCDate();
+  return `${String(dateDigits).slice(2)}-${getReportNumberSuffix(report.id)}`;
 }
